@@ -1,0 +1,39 @@
+import { format, isValid, parse, startOfDay } from 'date-fns';
+import { StyleSheet, TextInput } from 'react-native';
+
+import type { DateTimePickerProps } from '../../src/device/types';
+import { artworkColors } from '../../src/theme/artwork';
+import { fakeColors } from './colors';
+
+const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+/** A text input that reports each complete value within the allowed range. */
+export function DateTimePicker(props: DateTimePickerProps) {
+  const { mode, value, minimumDate, maximumDate, isDark, accessibilityLabel, onChange } = props;
+  const pattern = PATTERNS[mode];
+
+  function handleChangeText(text: string) {
+    const date = parse(text, pattern, value);
+    if (text.length !== pattern.length || !isValid(date)) return;
+    if (minimumDate && date < startOfDay(minimumDate)) return;
+    if (maximumDate && date > maximumDate) return;
+    onChange(date);
+  }
+
+  return (
+    <TextInput
+      key={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
+      defaultValue={format(value, pattern)}
+      placeholder={pattern}
+      onChangeText={handleChangeText}
+      style={[styles.input, isDark ? styles.dark : styles.light]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { height: 54, borderRadius: 14, fontSize: 20, fontWeight: '600', textAlign: 'center' },
+  light: { color: artworkColors.ink, backgroundColor: fakeColors.lightMap.ground },
+  dark: { color: artworkColors.foam, backgroundColor: fakeColors.darkMap.road },
+});

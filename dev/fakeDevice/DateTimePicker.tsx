@@ -2,8 +2,7 @@ import { format, isValid, parse, startOfDay } from 'date-fns';
 import { StyleSheet, TextInput } from 'react-native';
 
 import type { DateTimePickerProps } from '../../src/device/types';
-import { artworkColors } from '../../src/theme/artwork';
-import { fakeColors } from './colors';
+import { palettes } from '../../src/theme/colors';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
@@ -34,6 +33,6 @@ export function DateTimePicker(props: DateTimePickerProps) {
 
 const styles = StyleSheet.create({
   input: { height: 54, borderRadius: 14, fontSize: 20, fontWeight: '600', textAlign: 'center' },
-  light: { color: artworkColors.ink, backgroundColor: fakeColors.lightMap.ground },
-  dark: { color: artworkColors.foam, backgroundColor: fakeColors.darkMap.road },
+  light: { color: palettes.light.text, backgroundColor: palettes.light.field },
+  dark: { color: palettes.dark.text, backgroundColor: palettes.dark.field },
 });

@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { MapPin } from '../../src/device/MapPin';
 import { getEnclosingRegion } from '../../src/device/mapRegion';
 import type { Coordinates, MarkerMapProps } from '../../src/device/types';
-import { artworkColors } from '../../src/theme/artwork';
+import { palettes } from '../../src/theme/colors';
 import { fakeColors } from './colors';
 
 const PARKS = 'M28 62l74-9 8 62-76 12zM262 196l82-10 10 66-86 12zM206 20l56-7 6 42-57 7z';
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     margin: -9,
     borderRadius: 9,
     borderWidth: 3,
-    borderColor: artworkColors.foam,
+    borderColor: palettes.light.foam,
     backgroundColor: fakeColors.userPosition,
   },
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 
 import type { CameraPreviewProps, Scanner } from '../../src/device/types';
-import { artworkColors } from '../../src/theme/artwork';
+import { palettes } from '../../src/theme/colors';
 import { fakeColors } from './colors';
 import type { AvailableCode, FakeDeviceControls } from './state';
 
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderRadius: 12,
-    backgroundColor: artworkColors.foam,
+    backgroundColor: palettes.light.foam,
   },
-  label: { color: artworkColors.ink, fontSize: 13, fontWeight: '600', textAlign: 'center' },
+  label: { color: palettes.light.ink, fontSize: 13, fontWeight: '600', textAlign: 'center' },
 });

@@ -1,7 +1,9 @@
 import { useId } from 'react';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { artworkColors } from '../theme/artwork';
+import { gradients, palettes } from '../theme/colors';
+
+const { ink, foam } = palettes.light;
 
 // The mug is drawn in a 48 × 48 box. assets/logo.svg holds the same paths for the app icons.
 const FOAM_PATH =
@@ -15,14 +17,14 @@ const BODY_PATH =
 function MugShape({ color }: { color: string }) {
   return (
     <>
-      <Path d={FOAM_PATH} fill={artworkColors.foam} />
+      <Path d={FOAM_PATH} fill={foam} />
       <Path d={BODY_PATH} fill={color} fillRule="evenodd" />
     </>
   );
 }
 
 /** The mug without its tile. Decorative. */
-export function Mug({ size, color = artworkColors.ink }: { size: number; color?: string }) {
+export function Mug({ size, color = ink }: { size: number; color?: string }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>
       <MugShape color={color} />
@@ -33,7 +35,7 @@ export function Mug({ size, color = artworkColors.ink }: { size: number; color?:
 /** The mug on the card gradient. Decorative. */
 export function Logo({ size }: { size: number }) {
   const gradientId = useId();
-  const { gradient } = artworkColors;
+  const gradient = gradients.amber;
   return (
     <Svg width={size} height={size} viewBox="0 0 84 84" aria-hidden>
       <Defs>
@@ -45,7 +47,7 @@ export function Logo({ size }: { size: number }) {
       </Defs>
       <Rect width={84} height={84} rx={22} fill={`url(#${gradientId})`} />
       <G transform="translate(19 18)">
-        <MugShape color={artworkColors.ink} />
+        <MugShape color={ink} />
       </G>
     </Svg>
   );

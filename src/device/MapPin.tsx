@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
 import { Mug } from '../components/Logo';
-import { artworkColors } from '../theme/artwork';
+import { palettes } from '../theme/colors';
+
+const { accent, foam, ink } = palettes.light;
 
 export function MapPin({ isSelected }: { isSelected: boolean }) {
   const diameter = isSelected ? 44 : 34;
@@ -16,13 +18,13 @@ export function MapPin({ isSelected }: { isSelected: boolean }) {
           height: diameter,
           borderRadius: diameter / 2,
           borderWidth: 2,
-          borderColor: artworkColors.foam,
-          backgroundColor: isSelected ? artworkColors.ink : artworkColors.accent,
+          borderColor: foam,
+          backgroundColor: isSelected ? ink : accent,
           alignItems: 'center',
           justifyContent: 'center',
         }}
       >
-        <Mug size={diameter / 2} color={isSelected ? artworkColors.accent : artworkColors.ink} />
+        <Mug size={diameter / 2} color={isSelected ? accent : ink} />
       </View>
     </View>
   );

@@ -23,7 +23,6 @@ export function createFakeNfc(controls: FakeDeviceControls): Nfc {
   }
 
   return {
-    hasSystemPrompt: false,
     getStatus: async () => controls.options.nfcStatus,
     readTag,
     cancelRead: () => cancelPendingRead?.(),

@@ -25,8 +25,6 @@ export type NfcReadResult =
   { status: 'read'; uid: string } | { status: 'cancelled' | 'disabled' | 'unsupported' | 'failed' };
 
 export interface Nfc {
-  /** Whether the system shows its own sheet during `readTag`, so the app needs no prompt. */
-  hasSystemPrompt: boolean;
   getStatus(): Promise<NfcStatus>;
   /** Waits for one tag and never rejects. `prompt` is the text of the system's sheet. */
   readTag(prompt: string): Promise<NfcReadResult>;

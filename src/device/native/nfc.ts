@@ -67,7 +67,6 @@ async function readTag(prompt: string): Promise<NfcReadResult> {
 }
 
 export const nfc: Nfc = {
-  hasSystemPrompt: Platform.OS === 'ios',
   getStatus,
   readTag,
   cancelRead: () => pendingRead?.abort(),

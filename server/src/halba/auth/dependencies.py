@@ -1,0 +1,33 @@
+"""The signed-in user of a request."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from halba.auth.auth_sessions import authenticate_user, read_auth_session_id
+from halba.core.errors import DomainError, ErrorCode
+from halba.core.http.dependencies import AppSettings, Database
+from halba.models.user import User
+
+_access_token_scheme = HTTPBearer(scheme_name="AccessToken", auto_error=False)
+
+
+async def _get_auth_session_id(
+    settings: AppSettings,
+    header: Annotated[HTTPAuthorizationCredentials | None, Depends(_access_token_scheme)],
+) -> UUID:
+    if header is None:
+        raise DomainError(ErrorCode.UNAUTHENTICATED)
+    return read_auth_session_id(settings, header.credentials)
+
+
+AuthSessionId = Annotated[UUID, Depends(_get_auth_session_id)]
+
+
+async def _get_current_user(db: Database, auth_session_id: AuthSessionId) -> User:
+    return await authenticate_user(db, auth_session_id)
+
+
+CurrentUser = Annotated[User, Depends(_get_current_user)]

@@ -1,0 +1,68 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from halba.models.base import CreationTime, VenueEntity
+from halba.models.card import ServicePurpose
+
+
+class PourTerms(VenueEntity):
+    """What an authorisation fixes and its pour inherits."""
+
+    __abstract__ = True
+
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("pour_sessions.id"))
+    card_id: Mapped[UUID] = mapped_column(ForeignKey("cards.id"))
+    card_generation: Mapped[int]
+    # The card's owner; None for a walk-in guest, a service card or an erased account.
+    holder_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    tap_id: Mapped[UUID] = mapped_column(ForeignKey("taps.id"))
+    keg_id: Mapped[UUID] = mapped_column(ForeignKey("kegs.id"))
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    price_per_100ml_minor: Mapped[int]
+    service_purpose: Mapped[ServicePurpose | None]
+
+
+class PourAuthorisation(PourTerms):
+    __tablename__ = "pour_authorisations"
+    __table_args__ = (
+        UniqueConstraint("station_id", "request_id"),
+        Index(None, "card_id", postgresql_where=text("settled_at IS NULL")),
+    )
+
+    station_id: Mapped[UUID] = mapped_column(ForeignKey("stations.id"))
+    request_id: Mapped[str]
+    request_hash: Mapped[bytes]
+    max_volume_ml: Mapped[int]
+    max_cost_minor: Mapped[int]
+    created_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime]
+    released_at: Mapped[datetime | None]
+    settled_at: Mapped[datetime | None]
+
+
+class Pour(PourTerms):
+    """The metered volume is `volume_ml` plus `unbilled_ml`. A service pour costs 0."""
+
+    __tablename__ = "pours"
+    __table_args__ = (
+        CheckConstraint("volume_ml >= 0 AND unbilled_ml >= 0 AND cost_minor >= 0", "amounts"),
+        Index(None, "venue_id", "at", "id"),
+        Index(None, "holder_id", "at", "id"),
+        Index(None, "session_id"),
+        Index(None, "keg_id"),
+    )
+
+    authorisation_id: Mapped[UUID] = mapped_column(
+        ForeignKey("pour_authorisations.id"), unique=True
+    )
+    volume_ml: Mapped[int]
+    unbilled_ml: Mapped[int]
+    cost_minor: Mapped[int]
+    # Pure alcohol in microlitres, for the drink limit.
+    alcohol_ul: Mapped[int]
+    at: Mapped[datetime]
+    business_date: Mapped[date]
+    voided_at: Mapped[datetime | None]

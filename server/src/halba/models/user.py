@@ -1,0 +1,52 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, validates
+
+from halba.core.localization import Language
+from halba.core.text import build_search_key
+from halba.models.base import Base, CreationTime, Entity
+
+
+class User(Entity):
+    """An account. Erasure clears its personal fields and keeps the row."""
+
+    __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            None,
+            "deletion_requested_at",
+            postgresql_where=text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
+        ),
+    )
+
+    email: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str] = mapped_column(default="")
+    name_search_key: Mapped[str] = mapped_column(default="")
+    name_prompt_pending: Mapped[bool] = mapped_column(default=True)
+    locale: Mapped[Language] = mapped_column(default=Language.ENGLISH)
+    created_at: Mapped[CreationTime]
+    deletion_requested_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
+
+    @validates("display_name")
+    def _update_search_key(self, _key: str, display_name: str) -> str:
+        self.name_search_key = build_search_key(display_name)
+        return display_name
+
+
+class SocialProvider(StrEnum):
+    GOOGLE = auto()
+    APPLE = auto()
+
+
+class SocialIdentity(Base):
+    __tablename__ = "social_identities"
+
+    provider: Mapped[SocialProvider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # Apple's token, kept so that account erasure can revoke it.
+    encrypted_refresh_token: Mapped[bytes | None]

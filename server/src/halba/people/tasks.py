@@ -1,0 +1,3 @@
+from halba.core.jobs import Job
+
+JOBS: list[Job] = []

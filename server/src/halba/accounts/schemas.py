@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from halba.core.localization import Language
-from halba.core.schemas import Response
+from halba.core.schemas import OptionalName, Request, Response
 from halba.models.membership import Role
 from halba.venues.summary import VenueSummary
 
@@ -30,3 +30,10 @@ class Profile(Response):
     name_prompt_pending: bool
     memberships: list[ProfileMembership]
     invitations: list[ProfileInvitation]
+
+
+class ProfileUpdate(Request):
+    """Any `displayName`, even an empty one, answers the name prompt."""
+
+    display_name: OptionalName | None = None
+    locale: Language | None = None

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from halba.auth.schemas import TokenPair
+from halba.auth.schemas import SignInResult, TokenPair
 from halba.auth.tokens import ACCESS_TOKEN, REFRESH_TOKEN, decode_token, encode_token_pair
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
@@ -18,11 +18,15 @@ from halba.models.user import User
 REFRESH_GRACE_PERIOD = timedelta(seconds=60)
 
 
-async def start_auth_session(db: AsyncSession, settings: Settings, user: User) -> TokenPair:
+async def start_auth_session(db: AsyncSession, settings: Settings, user: User) -> SignInResult:
+    """Sign the locked `user` in, which cancels a pending deletion of the account."""
+    deletion_cancelled = user.deletion_requested_at is not None
+    user.deletion_requested_at = None
     auth_session = AuthSession(user_id=user.id)
     db.add(auth_session)
     await db.flush()
-    return encode_token_pair(settings, auth_session)
+    tokens = encode_token_pair(settings, auth_session)
+    return SignInResult.from_record(tokens, deletion_cancelled=deletion_cancelled)
 
 
 async def authenticate_user(db: AsyncSession, auth_session_id: UUID) -> User:

@@ -1,9 +1,9 @@
-"""The signed-in user of a request."""
+"""The caller of a request."""
 
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from halba.auth.auth_sessions import authenticate_user, read_auth_session_id
@@ -31,3 +31,11 @@ async def _get_current_user(db: Database, auth_session_id: AuthSessionId) -> Use
 
 
 CurrentUser = Annotated[User, Depends(_get_current_user)]
+
+
+async def _get_ip_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+# Behind a trusted proxy, uvicorn takes it from `X-Forwarded-For`.
+ClientIpAddress = Annotated[str, Depends(_get_ip_address)]

@@ -113,6 +113,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "card_batches",
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("card_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_card_batches_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_batches")),
+    )
+    op.create_index(
+        op.f("ix_card_batches_venue_id_id"), "card_batches", ["venue_id", "id"], unique=False
+    )
+    op.create_table(
         "happy_hours",
         sa.Column("venue_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -248,6 +260,7 @@ def upgrade() -> None:
             "complimentary_minor BETWEEN 0 AND balance_minor",
             name=op.f("ck_cards_complimentary_minor"),
         ),
+        sa.ForeignKeyConstraint(["batch_id"], ["card_batches.id"], name=op.f("fk_cards_batch_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_cards_owner_id")),
         sa.ForeignKeyConstraint(
             ["service_membership_id"],
@@ -277,7 +290,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_cards_venue_id_id"), "cards", ["venue_id", "id"], unique=False)
     op.create_index(
+        op.f("ix_cards_venue_id_kind_id"), "cards", ["venue_id", "kind", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_cards_venue_id_number_last4"), "cards", ["venue_id", "number_last4"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cards_venue_id_status_id"), "cards", ["venue_id", "status", "id"], unique=False
     )
     op.create_table(
         "taps",
@@ -401,11 +420,25 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["tap_id"], ["taps.id"], name=op.f("fk_kegs_tap_id")),
         sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_kegs_venue_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_kegs")),
-        sa.UniqueConstraint("tap_id", name=op.f("uq_kegs_tap_id")),
     )
-    op.create_index(op.f("ix_kegs_product_id"), "kegs", ["product_id"], unique=False)
+    op.create_index(
+        op.f("ix_kegs_product_id_status"), "kegs", ["product_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_kegs_venue_id_emptied_at_id"),
+        "kegs",
+        ["venue_id", "emptied_at", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_kegs_venue_id_status_id"), "kegs", ["venue_id", "status", "id"], unique=False
+    )
+    op.create_index(
+        "uq_kegs_tap_id",
+        "kegs",
+        ["tap_id"],
+        unique=True,
+        postgresql_where=sa.text("tap_id IS NOT NULL"),
     )
     op.create_table(
         "pour_sessions",
@@ -467,6 +500,8 @@ def upgrade() -> None:
         "keg_corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("keg_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_ml", sa.Integer(), nullable=False),
+        sa.Column("remaining_ml", sa.Integer(), nullable=False),
         sa.Column("delta_ml", sa.Integer(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=True),
         sa.Column("by_user_id", sa.Uuid(), nullable=True),
@@ -658,9 +693,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("by_user_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_card_transactions_card_id_at_id"),
+        op.f("ix_card_transactions_card_id_card_generation_at_id"),
         "card_transactions",
-        ["card_id", "at", "id"],
+        ["card_id", "card_generation", "at", "id"],
         unique=False,
     )
     op.create_index(

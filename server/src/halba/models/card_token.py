@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from halba.core.errors import ErrorCode
 from halba.models.base import Entity
 
 
@@ -18,3 +19,6 @@ class CardToken(Entity):
     used_at: Mapped[datetime | None]
     card_id: Mapped[UUID | None] = mapped_column(ForeignKey("cards.id"))
     authorisation_id: Mapped[UUID | None] = mapped_column(ForeignKey("pour_authorisations.id"))
+    # The latest refusal by a station, which leaves the token usable.
+    refusal_code: Mapped[ErrorCode | None]
+    refused_at: Mapped[datetime | None]

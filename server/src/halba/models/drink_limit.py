@@ -13,7 +13,7 @@ class DrinkLimitExtension(VenueEntity):
     __tablename__ = "drink_limit_extensions"
     __table_args__ = (
         CheckConstraint("drink_count > 0", "drink_count"),
-        Index(None, "venue_id", "business_date"),
+        Index(None, "venue_id", "at"),
     )
 
     card_id: Mapped[UUID] = mapped_column(ForeignKey("cards.id"))

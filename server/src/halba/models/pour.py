@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from halba.models.base import CreationTime, VenueEntity
@@ -37,6 +37,12 @@ class PourAuthorisation(PourTerms):
     request_hash: Mapped[bytes]
     max_volume_ml: Mapped[int]
     max_cost_minor: Mapped[int]
+    # Hundredths of a percent; 0 if the pour does not count towards a drink limit.
+    abv_basis_points: Mapped[int] = mapped_column(default=0)
+    # These three are kept so that a repeated request or report gets its first response.
+    product_name: Mapped[str] = mapped_column(default="")
+    opening_balance_minor: Mapped[int] = mapped_column(BigInteger, default=0)
+    closing_balance_minor: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
     released_at: Mapped[datetime | None]
@@ -53,6 +59,17 @@ class Pour(PourTerms):
         Index(None, "holder_id", "at", "id"),
         Index(None, "session_id"),
         Index(None, "keg_id"),
+        Index("ix_pours_walk_in", "card_id", "at", postgresql_where=text("holder_id IS NULL")),
+        Index(
+            "ix_pours_unbilled", "venue_id", "at", "id", postgresql_where=text("unbilled_ml > 0")
+        ),
+        Index(
+            "ix_pours_service",
+            "venue_id",
+            "at",
+            "id",
+            postgresql_where=text("service_purpose IS NOT NULL"),
+        ),
     )
 
     authorisation_id: Mapped[UUID] = mapped_column(

@@ -397,9 +397,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_drink_limit_extensions")),
     )
     op.create_index(
-        op.f("ix_drink_limit_extensions_venue_id_business_date"),
+        op.f("ix_drink_limit_extensions_venue_id_at"),
         "drink_limit_extensions",
-        ["venue_id", "business_date"],
+        ["venue_id", "at"],
         unique=False,
     )
     op.create_table(
@@ -479,7 +479,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_pour_sessions_unclosed",
         "pour_sessions",
-        ["venue_id"],
+        ["venue_id", "opened_at", "id"],
         unique=False,
         postgresql_where=sa.text("closed_at IS NULL"),
     )
@@ -522,6 +522,10 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.LargeBinary(), nullable=False),
         sa.Column("max_volume_ml", sa.Integer(), nullable=False),
         sa.Column("max_cost_minor", sa.Integer(), nullable=False),
+        sa.Column("abv_basis_points", sa.Integer(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=False),
+        sa.Column("opening_balance_minor", sa.BigInteger(), nullable=False),
+        sa.Column("closing_balance_minor", sa.BigInteger(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
@@ -580,6 +584,8 @@ def upgrade() -> None:
         sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("card_id", sa.Uuid(), nullable=True),
         sa.Column("authorisation_id", sa.Uuid(), nullable=True),
+        sa.Column("refusal_code", sa.String(32), nullable=True),
+        sa.Column("refused_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["authorisation_id"],
             ["pour_authorisations.id"],
@@ -634,9 +640,30 @@ def upgrade() -> None:
         op.f("ix_pours_holder_id_at_id"), "pours", ["holder_id", "at", "id"], unique=False
     )
     op.create_index(op.f("ix_pours_keg_id"), "pours", ["keg_id"], unique=False)
+    op.create_index(
+        "ix_pours_service",
+        "pours",
+        ["venue_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("service_purpose IS NOT NULL"),
+    )
     op.create_index(op.f("ix_pours_session_id"), "pours", ["session_id"], unique=False)
     op.create_index(
+        "ix_pours_unbilled",
+        "pours",
+        ["venue_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("unbilled_ml > 0"),
+    )
+    op.create_index(
         op.f("ix_pours_venue_id_at_id"), "pours", ["venue_id", "at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_pours_walk_in",
+        "pours",
+        ["card_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("holder_id IS NULL"),
     )
     op.create_table(
         "card_transactions",

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from halba.models.base import CreationTime, Entity, VenueEntity
@@ -23,10 +23,15 @@ class Keg(VenueEntity):
         CheckConstraint("remaining_ml BETWEEN 0 AND size_ml", "remaining_ml"),
         CheckConstraint("(status = 'empty') = (remaining_ml = 0)", "status"),
         Index(None, "venue_id", "status", "id"),
+        Index(None, "product_id", "status"),
+        Index(None, "venue_id", "emptied_at", "id"),
+        # Under a partial index `tap_id` is not a key column, so moving a keg does not block the
+        # foreign key checks of concurrent pours.
+        Index("uq_kegs_tap_id", "tap_id", unique=True, postgresql_where=text("tap_id IS NOT NULL")),
     )
 
-    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), index=True)
-    tap_id: Mapped[UUID | None] = mapped_column(ForeignKey("taps.id"), unique=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    tap_id: Mapped[UUID | None] = mapped_column(ForeignKey("taps.id"))
     size_ml: Mapped[int]
     remaining_ml: Mapped[int]
     status: Mapped[KegStatus] = mapped_column(default=KegStatus.FULL)
@@ -40,6 +45,9 @@ class KegCorrection(Entity):
     __tablename__ = "keg_corrections"
 
     keg_id: Mapped[UUID] = mapped_column(ForeignKey("kegs.id"), index=True)
+    previous_ml: Mapped[int]
+    remaining_ml: Mapped[int]
+    # The change of the level, plus any volume that was metered after the level reached 0.
     delta_ml: Mapped[int]
     reason: Mapped[str | None]
     by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -29,6 +29,12 @@ async def create_product(
     return await service.create_product(db, manager, body)
 
 
+@router.get("/products/{product_id}")
+async def get_product(db: Database, user: CurrentUser, product_id: UUID) -> ProductResponse:
+    await require_record_staff(db, user, Product, product_id, Role.MANAGER)
+    return await service.get_product(db, product_id)
+
+
 @router.patch("/products/{product_id}")
 async def update_product(
     db: Database, user: CurrentUser, product_id: UUID, body: ProductUpdate

@@ -44,3 +44,4 @@ class ProductResponse(ProductSummary):
     price_per_100ml_minor: int
     alcoholic: bool
     archived: bool
+    on_tap: bool

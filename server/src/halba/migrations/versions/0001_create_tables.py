@@ -25,6 +25,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.String(32), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_revocations")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),

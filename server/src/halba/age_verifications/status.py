@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, Update, and_, exists, or_, update
 
 from halba.core.clock import TimeExpression
 from halba.models.age_verification import AgeVerification, VerificationStatus
@@ -38,3 +38,14 @@ def build_is_of_card_holder() -> ColumnElement[bool]:
 def build_is_holder_verified(now: TimeExpression) -> ColumnElement[bool]:
     """True if the holder of the enclosing query's card has a valid verification."""
     return exists().where(build_is_of_card_holder(), build_is_valid(now)).correlate(Card)
+
+
+def build_expiry_update(now: datetime) -> Update:
+    """Return the statement that persists the status `expired`, which `get_status` derives."""
+    return (
+        update(AgeVerification)
+        .where(
+            AgeVerification.status == VerificationStatus.VERIFIED, AgeVerification.expires_at <= now
+        )
+        .values(status=VerificationStatus.EXPIRED)
+    )

@@ -331,6 +331,7 @@ def upgrade() -> None:
         sa.Column("birth_year", sa.Integer(), nullable=True),
         sa.Column("verified_by", sa.Uuid(), nullable=True),
         sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_by", sa.Uuid(), nullable=True),
         sa.Column("revoked_reason", sa.Text(), nullable=True),
         sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("document_uploaded_at", sa.DateTime(timezone=True), nullable=True),
@@ -345,6 +346,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["card_id"], ["cards.id"], name=op.f("fk_age_verifications_card_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["revoked_by"], ["users.id"], name=op.f("fk_age_verifications_revoked_by")
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_age_verifications_user_id")
@@ -364,9 +368,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_age_verifications_user_id_venue_id"),
+        op.f("ix_age_verifications_document_uploaded_at"),
         "age_verifications",
-        ["user_id", "venue_id"],
+        ["document_uploaded_at"],
+        unique=False,
+        postgresql_where=sa.text("document_uploaded_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_age_verifications_expires_at"),
+        "age_verifications",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'verified'"),
+    )
+    op.create_index(
+        "ix_age_verifications_pending",
+        "age_verifications",
+        ["venue_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_age_verifications_user_id_created_at_id"),
+        "age_verifications",
+        ["user_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -376,11 +401,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "uq_age_verifications_pending_user",
+        op.f("ix_age_verifications_venue_id_user_id"),
+        "age_verifications",
+        ["venue_id", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_age_verifications_open_card",
+        "age_verifications",
+        ["card_id", "card_generation"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'verified')"),
+    )
+    op.create_index(
+        "uq_age_verifications_open_user",
         "age_verifications",
         ["venue_id", "user_id"],
         unique=True,
-        postgresql_where=sa.text("status = 'pending'"),
+        postgresql_where=sa.text("status IN ('pending', 'verified')"),
     )
     op.create_table(
         "drink_limit_extensions",

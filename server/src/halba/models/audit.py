@@ -28,6 +28,7 @@ class AuditAction(StrEnum):
     CARD_UNLINKED = auto()
     CARD_REPLACED = auto()
     CARD_RETURNED = auto()
+    CARD_TAG_ATTACHED = auto()
     CARDS_EXPORTED = auto()
     SERVICE_CARD_ISSUED = auto()
     RESERVATIONS_RELEASED = auto()

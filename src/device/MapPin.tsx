@@ -1,31 +1,20 @@
-import { View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Mug } from '../components/Logo';
 import { palettes } from '../theme/colors';
+import { MUG_BODY_PATH, MUG_FOAM_PATH } from '../theme/mugPaths';
 
 const { accent, foam, ink } = palettes.light;
 
 export function MapPin({ isSelected }: { isSelected: boolean }) {
-  const diameter = isSelected ? 44 : 34;
   return (
-    <View
-      collapsable={false}
-      style={{ width: 44, height: 44, alignItems: 'center', justifyContent: 'center' }}
-    >
-      <View
-        style={{
-          width: diameter,
-          height: diameter,
-          borderRadius: diameter / 2,
-          borderWidth: 2,
-          borderColor: foam,
-          backgroundColor: isSelected ? ink : accent,
-          alignItems: 'center',
-          justifyContent: 'center',
-        }}
-      >
-        <Mug size={diameter / 2} color={isSelected ? accent : ink} />
-      </View>
-    </View>
+    <Svg width={44} height={44} viewBox="-22 -22 44 44">
+      <G transform={`scale(${isSelected ? 1 : 0.8})`}>
+        <Circle r={20.5} fill={isSelected ? ink : accent} stroke={foam} strokeWidth={2.5} />
+        <G transform="scale(0.5) translate(-23 -24)">
+          <Path d={MUG_FOAM_PATH} fill={foam} />
+          <Path d={MUG_BODY_PATH} fill={isSelected ? accent : ink} fillRule="evenodd" />
+        </G>
+      </G>
+    </Svg>
   );
 }

@@ -36,9 +36,6 @@ jest.mock('expo-screen-capture', () => ({
   },
 }));
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function toggleRepeatedly(override: typeof fullBrightness) {
   for (const intervalMs of [0, 5, 15, 25, 5]) {
     const release = override.acquire();

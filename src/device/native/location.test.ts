@@ -16,13 +16,11 @@ const FIX = { coords: { latitude: 46.77, longitude: 23.59 } } as Location.Locati
 const LOCATED = { status: 'located', position: { lat: 46.77, lng: 23.59 } };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   library.requestForegroundPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES.granted);
   library.hasServicesEnabledAsync.mockResolvedValue(true);
   library.getLastKnownPositionAsync.mockResolvedValue(null);
   library.getCurrentPositionAsync.mockResolvedValue(FIX);
 });
-afterEach(() => jest.useRealTimers());
 
 test('returns the current position', async () => {
   expect(await location.getPosition()).toEqual(LOCATED);

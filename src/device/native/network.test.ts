@@ -24,12 +24,10 @@ test('reports a connected network without internet access as online', async () =
 });
 
 test('discards the initial state when an event arrives first', async () => {
-  jest.useFakeTimers();
   const { listener } = subscribeToNetwork({ isConnected: true });
 
   jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected: false });
   await jest.runAllTimersAsync();
-  jest.useRealTimers();
 
   expect(listener.mock.calls).toEqual([[false]]);
 });

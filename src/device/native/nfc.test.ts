@@ -54,13 +54,11 @@ jest.mock('react-native-nfc-manager/dist/src/NativeNfcManager', () => {
 let setAppState: ReturnType<typeof mockAppState>;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setAppState = mockAppState();
   Object.assign(mockAdapter, { isSupported: true, isEnabled: true });
 });
 afterEach(async () => {
   await jest.runAllTimersAsync();
-  jest.useRealTimers();
 });
 
 async function startRead() {

@@ -4,9 +4,6 @@ import { secureStorage } from './secureStorage';
 
 const mockKeychain = new Map<string, string>();
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => mockKeychain.set(key, value),

@@ -24,6 +24,16 @@ class ServicePurpose(StrEnum):
     CLEANING = auto()
 
 
+class CardBatch(VenueEntity):
+    """The cards of one issue request, which a manager can export again for printing."""
+
+    __tablename__ = "card_batches"
+    __table_args__ = (Index(None, "venue_id", "id"),)
+
+    card_count: Mapped[int]
+    created_at: Mapped[CreationTime]
+
+
 class Card(VenueEntity):
     __tablename__ = "cards"
     __table_args__ = (
@@ -37,6 +47,8 @@ class Card(VenueEntity):
         Index(None, "owner_id", "venue_id", unique=True, postgresql_where=text("kind = 'virtual'")),
         Index(None, "venue_id", "id"),
         Index(None, "venue_id", "number_last4"),
+        Index(None, "venue_id", "status", "id"),
+        Index(None, "venue_id", "kind", "id"),
     )
 
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
@@ -46,7 +58,7 @@ class Card(VenueEntity):
     number: Mapped[str | None] = mapped_column(unique=True)
     number_last4: Mapped[str]
     tag_uid: Mapped[str | None] = mapped_column(unique=True)
-    batch_id: Mapped[UUID | None] = mapped_column(index=True)
+    batch_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_batches.id"), index=True)
     balance_minor: Mapped[int] = mapped_column(BigInteger, default=0)
     complimentary_minor: Mapped[int] = mapped_column(BigInteger, default=0)
     # Incremented when the card is unlinked or returned. Records store it as `card_generation`,

@@ -38,7 +38,7 @@ class CardTransaction(VenueEntity):
             "(type IN ('load', 'refund')) = (payment_method IS NOT NULL)", "payment_method"
         ),
         CheckConstraint("(type IN ('pour', 'void')) = (pour_id IS NOT NULL)", "pour_id"),
-        Index(None, "card_id", "at", "id"),
+        Index(None, "card_id", "card_generation", "at", "id"),
         Index(None, "venue_id", "business_date", "id"),
         Index(None, "pour_id", "type", unique=True),
         Index(None, "by_user_id", postgresql_where=text("by_user_id IS NOT NULL")),

@@ -1,0 +1,77 @@
+"""What changes when a card gains or loses its holder. The caller holds the card's row lock."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select, union_all, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from halba.age_verifications.status import build_is_holder_verified
+from halba.age_verifications.walk_in import end_guest_verification
+from halba.cards.reservations import build_is_reserved
+from halba.core.clock import get_current_time
+from halba.models.card import Card
+from halba.models.drink_limit import DrinkLimitExtension
+from halba.models.pour import Pour, PourAuthorisation
+from halba.models.pour_session import PourSession
+from halba.sessions.closing import close_card_session
+
+
+async def assign_owner(db: AsyncSession, card: Card, owner_id: UUID) -> None:
+    """Link the unowned `card`, and give the records of its walk-in guest to `owner_id`."""
+    await end_guest_verification(db, card)
+    card.owner_id = owner_id
+
+    # Settled authorisations have no index on the card, so they are reached through their pours.
+    authorisation_ids = union_all(
+        select(Pour.authorisation_id).where(_build_is_of_guest(Pour, card)),
+        select(PourAuthorisation.id).where(
+            _build_is_of_guest(PourAuthorisation, card), PourAuthorisation.settled_at.is_(None)
+        ),
+    )
+    await db.execute(
+        update(PourAuthorisation)
+        .where(PourAuthorisation.id.in_(authorisation_ids))
+        .values(holder_id=owner_id)
+    )
+    for model in (PourSession, Pour, DrinkLimitExtension):
+        await db.execute(
+            update(model).where(_build_is_of_guest(model, card)).values(holder_id=owner_id)
+        )
+
+
+async def release_card(db: AsyncSession, card: Card) -> None:
+    """Detach `card` from its owner or guest, whose records stay behind. The balance is kept."""
+    await close_card_session(db, card.id)
+    await release_reservations(db, card)
+    await end_guest_verification(db, card)
+    card.owner_id = None
+    card.generation += 1
+
+
+async def release_reservations(db: AsyncSession, card: Card) -> int:
+    """Free the amounts that unreported authorisations hold, and return their count."""
+    now = get_current_time()
+    released_ids = await db.scalars(
+        update(PourAuthorisation)
+        .where(PourAuthorisation.card_id == card.id, build_is_reserved(now))
+        .values(released_at=now)
+        .returning(PourAuthorisation.id)
+    )
+    return len(released_ids.all())
+
+
+async def has_verified_guest(db: AsyncSession, card: Card) -> bool:
+    """True while the walk-in guest of the unowned `card` has a valid verification."""
+    is_verified = build_is_holder_verified(get_current_time())
+    return bool(await db.scalar(select(is_verified).select_from(Card).where(Card.id == card.id)))
+
+
+def _build_is_of_guest(
+    model: type[PourSession | Pour | PourAuthorisation | DrinkLimitExtension], card: Card
+) -> ColumnElement[bool]:
+    return and_(
+        model.venue_id == card.venue_id,
+        model.card_id == card.id,
+        model.card_generation == card.generation,
+        model.holder_id.is_(None),
+    )

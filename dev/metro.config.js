@@ -1,0 +1,19 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryRoot];
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  /[\\/]server[\\/]\.venv[\\/]/,
+  /[\\/](test-results|playwright-report)[\\/]/,
+];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'global.css'),
+  configPath: path.join(__dirname, 'tailwind.config.ts'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

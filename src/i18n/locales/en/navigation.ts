@@ -1,0 +1,11 @@
+export const navigation = {
+  Home: 'Home',
+  VirtualCard: 'Code',
+  History: 'History',
+  Discover: 'Discover',
+  Dashboard: 'Today',
+  Scan: 'Scan',
+  Cards: 'Cards',
+  Manage: 'Manage',
+  Account: 'Account',
+};

@@ -1,0 +1,3 @@
+import type { FakeRoute } from '../router';
+
+export const peopleRoutes: FakeRoute[] = [];

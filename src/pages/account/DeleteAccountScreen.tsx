@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const DeleteAccountScreen = () => <Screen title="DeleteAccount" />;

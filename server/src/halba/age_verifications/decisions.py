@@ -32,7 +32,7 @@ UNDERAGE = Message(
 )
 CONFIRM_BIRTHDAY = Message(
     en="This guest turns {min_age} this year. Confirm that their birthday has passed.",
-    ro="Clientul atinge vârsta minimă ({min_age}) anul acesta. Confirmă că ziua de naștere a trecut.",
+    ro="Clientul atinge vârsta minimă ({min_age}) anul acesta. Confirmă că ziua sa a trecut.",
 )
 ALREADY_ENDED = Message(
     en="This age check has already expired or been revoked.",

@@ -26,7 +26,7 @@ class AgeRevocation(Request):
 
 
 class AgeVerificationCreate(Request):
-    """A customer sends no field. Staff send `cardId`, and `approval` to approve in the same step."""
+    """A customer sends no field. Staff send `cardId`, and `approval` to approve at once."""
 
     card_id: UUID | None = None
     approval: AgeApproval | None = None

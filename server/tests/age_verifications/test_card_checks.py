@@ -1,0 +1,105 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from halba.models.age_verification import AgeVerification
+from halba.models.card import CardKind, CardStatus, ServicePurpose
+from tests.age_verifications.actions import (
+    approve,
+    approve_from_card,
+    list_own_statuses,
+    list_venue_items,
+)
+
+
+@pytest.fixture
+async def guest_card(bar, factory):
+    return await factory.create_card(bar.venue, balance_minor=5000)
+
+
+async def test_approval_from_a_card_verifies_its_owner(bar, factory, applicant, applicant_client):
+    await approve_from_card(bar, await factory.create_card(bar.venue, applicant))
+
+    assert await list_own_statuses(applicant_client) == ["verified"]
+
+
+async def test_approval_from_a_card_decides_the_owners_pending_request(
+    bar, factory, applicant, applicant_client, request_path
+):
+    await approve_from_card(bar, await factory.create_card(bar.venue, applicant))
+
+    assert await list_own_statuses(applicant_client) == ["verified"]
+
+
+async def test_check_can_be_started_and_approved_in_two_requests(bar, guest_card):
+    started = await bar.operator_client.post(
+        f"/venues/{bar.venue.id}/age-verifications", json={"cardId": str(guest_card.id)}
+    )
+
+    response = await approve(bar.operator_client, f"/age-verifications/{started.json()['id']}")
+
+    assert response.json()["status"] == "verified"
+
+
+async def test_refused_approval_leaves_no_request(bar, factory, guest_card):
+    response = await approve_from_card(bar, guest_card, birthYear=2015)
+
+    assert response.json()["code"] == "underage"
+    assert await factory.count_rows(AgeVerification, AgeVerification.card_id == guest_card.id) == 0
+
+
+async def test_verified_holder_gets_no_second_verification(bar):
+    response = await approve_from_card(bar, bar.card)
+
+    assert response.json()["code"] == "invalid_state"
+
+
+async def test_another_venues_card_is_not_found(bar, factory):
+    card = await factory.create_card(await factory.create_venue())
+
+    assert (await approve_from_card(bar, card)).status_code == 404
+
+
+async def test_blocked_card_is_refused(bar, factory):
+    card = await factory.create_card(bar.venue, status=CardStatus.BLOCKED)
+
+    assert (await approve_from_card(bar, card)).json()["code"] == "card_blocked"
+
+
+async def test_service_card_is_refused(bar, factory):
+    card = await factory.create_card(
+        bar.venue, kind=CardKind.SERVICE, service_purpose=ServicePurpose.TASTING
+    )
+
+    assert (await approve_from_card(bar, card)).json()["code"] == "invalid_state"
+
+
+async def test_verified_guest_can_pour(bar, guest_card):
+    await approve_from_card(bar, guest_card)
+
+    assert (await bar.authorise(guest_card)).is_success
+
+
+async def test_guest_verification_ends_with_the_business_day(bar, clock, guest_card):
+    await approve_from_card(bar, guest_card)
+
+    clock.move_to(datetime(2027, 1, 9, 3, tzinfo=UTC))
+
+    assert (await bar.authorise(guest_card)).json()["code"] == "age_verification_required"
+
+
+async def test_guest_is_verified_again_on_the_next_day(bar, clock, guest_card):
+    await approve_from_card(bar, guest_card)
+    clock.move_to(datetime(2027, 1, 9, 18, tzinfo=UTC))
+
+    response = await approve_from_card(bar, guest_card)
+
+    assert response.json()["expiresAt"] == "2027-01-10T03:00:00Z"
+
+
+async def test_guest_verification_appears_in_the_history(bar, guest_card):
+    await approve_from_card(bar, guest_card)
+
+    newest, *_ = await list_venue_items(bar, status="decided")
+
+    assert (newest["userId"], newest["cardLast4"]) == (None, guest_card.number_last4)

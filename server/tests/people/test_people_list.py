@@ -1,0 +1,76 @@
+import pytest
+
+from halba.core.clock import get_current_time
+
+
+async def get_page(bar, **params):
+    response = await bar.manager_client.get(f"/venues/{bar.venue.id}/people", params=params)
+    return response.json()
+
+
+async def list_names(bar, **params):
+    return [person["displayName"] for person in (await get_page(bar, **params))["items"]]
+
+
+async def test_staff_are_listed_by_name_with_their_roles(bar):
+    people = (await get_page(bar, kind="staff"))["items"]
+
+    assert [(person["displayName"], person["role"]) for person in people] == [
+        ("Ioana Marin", "manager"),
+        ("Radu Stan", "operator"),
+    ]
+
+
+async def test_users_are_those_with_a_card_or_a_verification_here(bar, factory):
+    await factory.create_card(bar.venue, await factory.create_user(display_name="Card"))
+    await factory.verify_age(bar.venue, await factory.create_user(display_name="Verification"))
+    await factory.create_card(await factory.create_venue(), await factory.create_user())
+    await factory.create_card(bar.venue)
+
+    assert await list_names(bar, kind="users") == ["Verification", "Card", "Ana Pop"]
+
+
+async def test_user_has_only_this_venues_cards_and_verification(bar, factory):
+    other_venue = await factory.create_venue()
+    await factory.create_card(other_venue, bar.customer)
+    await factory.verify_age(other_venue, bar.customer)
+
+    [person] = (await get_page(bar, kind="users"))["items"]
+
+    assert [card["id"] for card in person["cards"]] == [str(bar.card.id)]
+    assert person["ageVerification"]["venueId"] == str(bar.venue.id)
+
+
+async def test_erased_user_is_not_listed(bar, factory):
+    await factory.update(bar.customer, email=None, erased_at=get_current_time())
+
+    assert await list_names(bar, kind="users") == []
+
+
+@pytest.mark.parametrize("query", ["stefan", " ȘTEFAN ", "Ştefan", "dinu@exa"])
+async def test_search_matches_name_or_email_as_typed(bar, factory, query):
+    user = await factory.create_user(display_name="Ștefan D.", email="dinu@example.com")
+    await factory.create_card(bar.venue, user)
+
+    assert await list_names(bar, kind="users", query=query) == ["Ștefan D."]
+
+
+@pytest.mark.parametrize("query", ["%", "_"])
+async def test_search_wildcards_are_literal(bar, query):
+    assert await list_names(bar, kind="users", query=query) == []
+
+
+async def test_pages_list_each_user_once(bar, factory):
+    for name in ["B", "C"]:
+        user = await factory.create_user(display_name=name)
+        await factory.create_card(bar.venue, user)
+        await factory.create_card(bar.venue, user)
+
+    first_page = await get_page(bar, kind="users", limit=2)
+
+    assert [person["displayName"] for person in first_page["items"]] == ["C", "B"]
+    assert await list_names(bar, kind="users", cursor=first_page["nextCursor"]) == ["Ana Pop"]
+
+
+async def test_operator_cannot_list_people(bar):
+    assert (await bar.operator_client.get(f"/venues/{bar.venue.id}/people")).status_code == 403

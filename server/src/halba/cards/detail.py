@@ -39,7 +39,6 @@ async def fetch_staff_card(db: AsyncSession, staff: Staff, card_id: UUID) -> Sta
     )
     card, holder, open_session, reserved_minor = result.one()
     available_minor = card.balance_minor - reserved_minor
-    verification = await find_holder_verification(db, card)
     return StaffCard.from_record(
         build_list_item(card, holder),
         venue=staff.venue,
@@ -48,7 +47,6 @@ async def fetch_staff_card(db: AsyncSession, staff: Staff, card_id: UUID) -> Sta
         refundable_minor=min(get_paid_minor(card), available_minor),
         open_session=open_session,
         age_check_required=staff.venue.age_check_required,
-        age_status=verification and verification.status,
-        age_expires_at=verification and verification.expires_at,
+        age_verification=await find_holder_verification(db, card),
         drink_allowance=await fetch_allowance(db, card, staff.venue),
     )

@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import Field
 
+from halba.age_verifications.schemas import AgeVerificationResponse
 from halba.cards.credentials import Credential, TagUid
 from halba.core.pagination import Page
 from halba.core.schemas import Reason, Request, Response
 from halba.drink_limits.schemas import DrinkAllowance
-from halba.models.age_verification import VerificationStatus
 from halba.models.card import CardKind, CardStatus, ServicePurpose
 from halba.models.ledger import PaymentMethod, TransactionType
 from halba.products.schemas import ProductSummary
@@ -139,8 +139,7 @@ class StaffCard(CardListItem, CardResponse):
     refundable_minor: int
     open_session: CardSession | None
     age_check_required: bool
-    age_status: VerificationStatus | None
-    age_expires_at: datetime | None
+    age_verification: AgeVerificationResponse | None
     drink_allowance: DrinkAllowance | None
 
 

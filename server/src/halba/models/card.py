@@ -47,6 +47,7 @@ class Card(VenueEntity):
         Index(None, "owner_id", "venue_id", unique=True, postgresql_where=text("kind = 'virtual'")),
         Index(None, "venue_id", "id"),
         Index(None, "venue_id", "number_last4"),
+        Index(None, "venue_id", "owner_id"),
         Index(None, "venue_id", "status", "id"),
         Index(None, "venue_id", "kind", "id"),
     )

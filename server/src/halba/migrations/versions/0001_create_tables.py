@@ -304,6 +304,9 @@ def upgrade() -> None:
         op.f("ix_cards_venue_id_number_last4"), "cards", ["venue_id", "number_last4"], unique=False
     )
     op.create_index(
+        op.f("ix_cards_venue_id_owner_id"), "cards", ["venue_id", "owner_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_cards_venue_id_status_id"), "cards", ["venue_id", "status", "id"], unique=False
     )
     op.create_table(

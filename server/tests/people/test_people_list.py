@@ -47,7 +47,7 @@ async def test_erased_user_is_not_listed(bar, factory):
     assert await list_names(bar, kind="users") == []
 
 
-@pytest.mark.parametrize("query", ["stefan", " ȘTEFAN ", "Ştefan", "dinu@exa"])
+@pytest.mark.parametrize("query", ["stefan", " ȘTEFAN ", "Ştefan", "D. Ștefan", "dinu@exa"])
 async def test_search_matches_name_or_email_as_typed(bar, factory, query):
     user = await factory.create_user(display_name="Ștefan D.", email="dinu@example.com")
     await factory.create_card(bar.venue, user)

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import and_, select, union_all
+from sqlalchemy import and_, exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.accounts.search import build_matches_user
@@ -30,11 +30,13 @@ async def list_people(
     )
     sort_keys: list[SortKey] = [User.name_search_key, User.id]
     if not is_staff_list:
-        customer_ids = union_all(
-            select(Card.owner_id).where(Card.venue_id == venue_id),
-            select(AgeVerification.user_id).where(AgeVerification.venue_id == venue_id),
-        )
-        statement = statement.where(User.id.in_(customer_ids), User.erased_at.is_(None))
+        # Unlike UNION, this lets PostgreSQL merge two index scans and stop at the page's end.
+        records = union_all(
+            select(Card.owner_id.label("user_id"), Card.venue_id),
+            select(AgeVerification.user_id, AgeVerification.venue_id),
+        ).subquery()
+        has_record = exists().where(records.c.venue_id == venue_id, records.c.user_id == User.id)
+        statement = statement.where(has_record, User.erased_at.is_(None))
         sort_keys = [User.id]
     if query:
         statement = statement.where(build_matches_user(query))

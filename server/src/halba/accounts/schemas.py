@@ -37,3 +37,32 @@ class ProfileUpdate(Request):
 
     display_name: OptionalName | None = None
     locale: Language | None = None
+
+
+class AccountDeletion(Response):
+    cancellable_until: datetime
+
+
+ExportRecords = list[dict[str, object]]
+
+
+class AccountExport(Response):
+    """Amounts are minor units of `currency`, and volumes are millilitres."""
+
+    exported_at: datetime
+    profile: Profile
+    identities: ExportRecords
+    sign_ins: ExportRecords
+    cards: ExportRecords
+    transactions: ExportRecords
+    sessions: ExportRecords
+    pours: ExportRecords
+    age_verifications: ExportRecords
+    drink_limit_extensions: ExportRecords
+    audit_entries: ExportRecords
+    staff_transactions: ExportRecords
+    staff_age_verifications: ExportRecords
+    staff_audit_entries: ExportRecords
+    staff_keg_corrections: ExportRecords
+    staff_service_cards: ExportRecords
+    staff_service_pours: ExportRecords

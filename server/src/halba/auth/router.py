@@ -1,4 +1,8 @@
-from fastapi import APIRouter
+from typing import Annotated
+from urllib.parse import urlencode
+
+from fastapi import APIRouter, Query
+from fastapi.responses import RedirectResponse
 
 from halba.auth import auth_sessions, email_codes
 from halba.auth.dependencies import AuthSessionId, ClientIpAddress
@@ -6,10 +10,17 @@ from halba.auth.schemas import (
     EmailCodeRequest,
     EmailCodeVerification,
     RefreshRequest,
+    SignInProviders,
     SignInResult,
+    SocialSignInRequest,
     TokenPair,
 )
+from halba.auth.social import service as social
+from halba.auth.social.providers import CALLBACK_PATH
 from halba.core.http.dependencies import AppSettings, Database, RequestLanguage
+
+APP_CALLBACK_URL = "halba://auth/callback"
+CallbackParameter = Annotated[str | None, Query(max_length=2048)]
 
 router = APIRouter(tags=["auth"])
 
@@ -33,6 +44,34 @@ async def verify_email_code(
 ) -> SignInResult:
     return await email_codes.sign_in_with_code(
         db, settings, email=body.email, code=body.code, language=language
+    )
+
+
+@router.get("/auth/providers")
+async def list_sign_in_providers(settings: AppSettings) -> SignInProviders:
+    return await social.list_providers(settings)
+
+
+@router.get(CALLBACK_PATH, status_code=302, response_class=RedirectResponse)
+async def forward_social_callback(
+    code: CallbackParameter = None, state: CallbackParameter = None, error: CallbackParameter = None
+) -> str:
+    """Hand the provider's answer to the app, because Google redirects only to HTTPS addresses."""
+    parameters = {"code": code, "state": state, "error": error}
+    query = urlencode({name: value for name, value in parameters.items() if value})
+    return f"{APP_CALLBACK_URL}?{query}"
+
+
+@router.post("/auth/social")
+async def sign_in_with_provider(
+    db: Database,
+    settings: AppSettings,
+    language: RequestLanguage,
+    ip_address: ClientIpAddress,
+    body: SocialSignInRequest,
+) -> SignInResult:
+    return await social.sign_in_with_provider(
+        db, settings, body, ip_address=ip_address, language=language
     )
 
 

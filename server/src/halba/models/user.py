@@ -50,3 +50,13 @@ class SocialIdentity(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Apple's token, kept so that account erasure can revoke it.
     encrypted_refresh_token: Mapped[bytes | None]
+
+
+class TokenRevocation(Entity):
+    """An erased account's provider token, kept until it is revoked or `expires_at` passes."""
+
+    __tablename__ = "token_revocations"
+
+    provider: Mapped[SocialProvider]
+    encrypted_refresh_token: Mapped[bytes]
+    expires_at: Mapped[datetime]

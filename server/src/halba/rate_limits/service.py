@@ -48,10 +48,13 @@ async def count_attempt(db: AsyncSession, limit: RateLimit, subject: str) -> Non
 
 
 async def discount_attempt(db: AsyncSession, limit: RateLimit, subject: str) -> None:
-    """Undo `count_attempt` after a success, for a limit that counts only failures."""
+    """Undo `count_attempt` for an attempt that turned out not to count against `limit`."""
     await db.execute(
         update(RateLimitCounter)
-        .where(RateLimitCounter.key_hash == _hash_key(limit, subject))
+        .where(
+            RateLimitCounter.key_hash == _hash_key(limit, subject),
+            RateLimitCounter.attempt_count > 0,
+        )
         .values(attempt_count=RateLimitCounter.attempt_count - 1)
     )
 

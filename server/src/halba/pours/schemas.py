@@ -44,7 +44,7 @@ class VenuePourResponse(PourResponse):
 class ServicePourTotals(Response):
     """What one person poured with service cards. An erased account has no name."""
 
-    user_id: UUID | None
+    user_id: UUID
     name: str | None
     pour_count: int
     tasting_ml: int

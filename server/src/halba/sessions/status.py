@@ -14,6 +14,11 @@ def build_is_open(now: TimeExpression) -> ColumnElement[bool]:
     return and_(PourSession.closed_at.is_(None), PourSession.last_activity_at > now - IDLE_TIMEOUT)
 
 
+def build_is_idle(now: TimeExpression) -> ColumnElement[bool]:
+    """True for a session that has timed out and whose `closed_at` is not written yet."""
+    return and_(PourSession.closed_at.is_(None), PourSession.last_activity_at <= now - IDLE_TIMEOUT)
+
+
 def get_closing_time(session: PourSession, now: datetime) -> datetime | None:
     """Return when `session` was closed or timed out, or None while it is open."""
     timeout_at = session.last_activity_at + IDLE_TIMEOUT

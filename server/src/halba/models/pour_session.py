@@ -29,6 +29,14 @@ class PourSession(VenueEntity):
         Index(None, "card_id", "card_generation"),
         Index(None, "venue_id", "opened_at", "id"),
         Index(None, "holder_id", "opened_at", "id"),
+        Index(
+            None,
+            "holder_id",
+            "venue_id",
+            "opened_at",
+            "id",
+            postgresql_where=text("holder_id IS NOT NULL"),
+        ),
     )
 
     card_id: Mapped[UUID] = mapped_column(ForeignKey("cards.id"))

@@ -32,7 +32,7 @@ def build_response(authorisation: NewAuthorisation) -> AuthorisationResponse:
 async def find_first_response(
     connection: AsyncConnection, station_id: UUID, request: AuthorisationRequest
 ) -> AuthorisationResponse | None:
-    """Return None for a new request id. Raise if its authorisation has ended or its body differs."""
+    """Return None for a new request id. Raise if it has ended or came with another body."""
     columns = PourAuthorisation.__table__.columns
     result = await connection.execute(
         select(

@@ -19,6 +19,7 @@ from sqlalchemy import (
     cast,
     exists,
     func,
+    literal_column,
     select,
     update,
 )
@@ -143,7 +144,7 @@ READ_TAP = (
         Product.abv,
         Product.alcoholic,
         Product.price_per_100ml_minor,
-        select(cast(func.json_agg(HappyHour.__table__.table_valued()), Text))
+        select(cast(func.json_agg(literal_column(HappyHour.__tablename__)), Text))
         .where(HappyHour.venue_id == Card.venue_id)
         .label("happy_hours_json"),
         build_is_holder_verified(NOW).label("is_holder_verified"),

@@ -46,7 +46,7 @@ async def settle_pour(call: StationCall, report: PourReport) -> PourReportRespon
         if authorisation.service_purpose == ServicePurpose.CLEANING:
             await call.connection.execute(
                 statements.MARK_TAP_CLEANED,
-                {"cleaned_tap_id": authorisation.tap_id, "poured_at": poured_at},
+                {"reported_id": authorisation.id, "poured_at": poured_at},
             )
         await call.connection.execute(
             statements.RECORD_POUR,

@@ -55,7 +55,6 @@ class LockedAuthorisation(NamedTuple):
     complimentary_minor: int
     is_same_holder: bool
     id: UUID
-    tap_id: UUID
     price_per_100ml_minor: int
     abv_basis_points: int
     service_purpose: ServicePurpose | None
@@ -75,7 +74,6 @@ LOCK_AUTHORISATION = (
         Card.complimentary_minor,
         (Card.generation == PourAuthorisation.card_generation).label("is_same_holder"),
         PourAuthorisation.id,
-        PourAuthorisation.tap_id,
         PourAuthorisation.price_per_100ml_minor,
         PourAuthorisation.abv_basis_points,
         PourAuthorisation.service_purpose,
@@ -109,9 +107,17 @@ MARK_SETTLED = (
     .values(settled_at=NOW, closing_balance_minor=bindparam("new_balance_minor", type_=BigInteger))
 )
 
+# A keg change locks the keg and then its tap, so this does too.
 MARK_TAP_CLEANED = (
     update(Tap)
-    .where(Tap.id == bindparam("cleaned_tap_id"))
+    .where(
+        Tap.id
+        == select(PourAuthorisation.tap_id)
+        .join(Keg, Keg.id == PourAuthorisation.keg_id)
+        .where(PourAuthorisation.id == _AUTHORISATION_ID)
+        .with_for_update(key_share=True, of=Keg)
+        .scalar_subquery()
+    )
     .values(last_cleaned_at=func.greatest(Tap.last_cleaned_at, _POURED_AT))
 )
 

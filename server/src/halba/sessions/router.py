@@ -35,7 +35,7 @@ async def open_session(db: Database, staff: VenueStaff, body: SessionCreate) -> 
 
 @router.get("/sessions/{session_id}")
 async def get_session(db: Database, user: CurrentUser, session_id: UUID) -> SessionResponse:
-    await service.require_session_reader(db, user, session_id)
+    await require_record_staff(db, user, PourSession, session_id, Role.OPERATOR)
     return await service.get_session(db, session_id)
 
 
@@ -43,7 +43,7 @@ async def get_session(db: Database, user: CurrentUser, session_id: UUID) -> Sess
 async def list_session_pours(
     db: Database, user: CurrentUser, session_id: UUID, page: Paging
 ) -> Page[PourResponse]:
-    await service.require_session_reader(db, user, session_id)
+    await require_record_staff(db, user, PourSession, session_id, Role.OPERATOR)
     return await service.list_session_pours(db, session_id, page)
 
 

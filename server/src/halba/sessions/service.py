@@ -8,7 +8,6 @@ from halba.core.errors import DomainError, ErrorCode
 from halba.core.pagination import Page, PageRequest, fetch_page
 from halba.drink_limits.allowance import fetch_allowances
 from halba.models.card import Card, CardStatus
-from halba.models.membership import Role
 from halba.models.pour import Pour
 from halba.models.pour_session import PourSession
 from halba.models.user import User
@@ -19,14 +18,7 @@ from halba.sessions.closing import build_closing_statement, close_card_session
 from halba.sessions.listing import SESSION_SORT_KEYS, build_session_response, select_sessions
 from halba.sessions.schemas import OpenSessionResponse, SessionResponse, SessionStatus
 from halba.sessions.status import build_is_open
-from halba.venues.access import Staff, get_venue_record, require_record_staff
-
-
-async def require_session_reader(db: AsyncSession, user: User, session_id: UUID) -> None:
-    """A session is visible to its holder and to its venue's staff."""
-    is_holder = exists().where(PourSession.id == session_id, PourSession.holder_id == user.id)
-    if not await db.scalar(select(is_holder)):
-        await require_record_staff(db, user, PourSession, session_id, Role.OPERATOR)
+from halba.venues.access import Staff, get_venue_record
 
 
 async def list_sessions(

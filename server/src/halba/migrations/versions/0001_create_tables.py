@@ -526,6 +526,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_pour_sessions_holder_id_venue_id_opened_at_id"),
+        "pour_sessions",
+        ["holder_id", "venue_id", "opened_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("holder_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_pour_sessions_unclosed",
         "pour_sessions",
         ["venue_id", "opened_at", "id"],
@@ -687,6 +694,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pours_holder_id_at_id"), "pours", ["holder_id", "at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pours_holder_id_venue_id_at_id"),
+        "pours",
+        ["holder_id", "venue_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("holder_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_pours_keg_id"), "pours", ["keg_id"], unique=False)
     op.create_index(

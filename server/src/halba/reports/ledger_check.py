@@ -6,8 +6,9 @@ from sqlalchemy import ColumnElement, Select, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
-from halba.models.card import Card, ServicePurpose
-from halba.models.keg import Keg, KegCorrection
+from halba.kegs.usage import build_unclamped_level
+from halba.models.card import Card
+from halba.models.keg import Keg
 from halba.models.ledger import CardTransaction
 from halba.models.pour import Pour
 from halba.models.pour_session import PourSession
@@ -32,12 +33,6 @@ async def find_discrepancies(db: AsyncSession) -> list[str]:
 def _build_comparisons() -> dict[str, Comparison]:
     of_card = CardTransaction.card_id == Card.id
     of_session = (Pour.session_id == PourSession.id, Pour.voided_at.is_(None))
-    drawn_ml = _build_sum(
-        Pour.volume_ml + Pour.unbilled_ml,
-        Pour.keg_id == Keg.id,
-        Pour.service_purpose.is_distinct_from(ServicePurpose.CLEANING),
-    )
-    corrected_ml = _build_sum(KegCorrection.delta_ml, KegCorrection.keg_id == Keg.id)
     return {
         "card balance_minor": select(
             Card.id, Card.balance_minor, _build_sum(CardTransaction.amount_minor, of_card)
@@ -59,7 +54,7 @@ def _build_comparisons() -> dict[str, Comparison]:
             PourSession.id, PourSession.total_minor, _build_sum(Pour.cost_minor, *of_session)
         ),
         "keg remaining_ml": select(
-            Keg.id, Keg.remaining_ml, func.greatest(Keg.size_ml + corrected_ml - drawn_ml, 0)
+            Keg.id, Keg.remaining_ml, func.greatest(build_unclamped_level(), 0)
         ),
     }
 

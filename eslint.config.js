@@ -52,7 +52,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Badge as CountBadge } from 'react-native-paper';
 
 import { useAsyncPress } from '../hooks/useAsyncPress';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { Tone } from '../theme/colors';
+import { fontFamilies } from '../theme/typography';
 import type { IconComponent } from './Icon';
 import { IconSquare } from './IconSquare';
 import { PressableScale } from './PressableScale';
@@ -33,6 +35,7 @@ export function ActionTile({
 }: ActionTileProps) {
   const { t } = useTranslation();
   const { handlePress, isPending } = useAsyncPress(onPress);
+  const isNarrow = useIsNarrowWindow();
   const isBlockedOffline = !useIsOnline() && write;
 
   return (
@@ -46,12 +49,19 @@ export function ActionTile({
       <View>
         <IconSquare icon={icon} tone={tone} />
         {badgeCount > 0 && (
-          <CountBadge style={{ position: 'absolute', top: -6, right: -10 }}>
+          <CountBadge
+            style={{ position: 'absolute', top: -6, right: -10, fontFamily: fontFamilies.bold }}
+          >
             {badgeCount > 99 ? '99+' : badgeCount}
           </CountBadge>
         )}
       </View>
-      <Text variant="label" numberOfLines={2} adjustsFontSizeToFit className="text-center">
+      <Text
+        variant={isNarrow ? 'caption' : 'label'}
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        className="text-center"
+      >
         {label}
       </Text>
     </PressableScale>

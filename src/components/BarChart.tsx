@@ -75,7 +75,7 @@ export function BarChart({ title, summary, bars, highlightedIndex }: BarChartPro
         }}
         pointerEvents="box-only"
       >
-        <View style={{ height: PLOT_HEIGHT + 14 }}>
+        <View style={{ height: PLOT_HEIGHT + 14, marginLeft: (slotWidth - barWidth) / 2 }}>
           {width > 0 && (
             <GiftedBarChart
               data={data}
@@ -84,7 +84,7 @@ export function BarChart({ title, summary, bars, highlightedIndex }: BarChartPro
               maxValue={PLOT_HEIGHT}
               barWidth={barWidth}
               spacing={slotWidth - barWidth}
-              initialSpacing={(slotWidth - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderRadius={Math.min(barWidth / 3, 6)}
               yAxisLabelWidth={0}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/ApiError';
 import { useDevice } from '../../device/DeviceContext';
+import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { useFeedback } from '../../hooks/useFeedback';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -54,9 +55,17 @@ export function ConfirmSheet({
     sheet.onClose();
   }
 
+  const { handlePress, isPending } = useAsyncPress(confirm);
+
+  function requestClose() {
+    // The outcome of a running request must stay visible.
+    if (!isPending) sheet.onClose();
+  }
+
   return (
     <Sheet
       {...sheet}
+      onClose={requestClose}
       subtitle={message}
       onHidden={() => {
         setErrorMessage(undefined);
@@ -69,12 +78,13 @@ export function ConfirmSheet({
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
             write={write}
-            onPress={confirm}
+            loading={isPending}
+            onPress={handlePress}
           />
           <Button
             variant="secondary"
             label={cancelLabel ?? t('actions.cancel')}
-            onPress={sheet.onClose}
+            onPress={requestClose}
           />
         </>
       }

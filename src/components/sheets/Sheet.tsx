@@ -28,6 +28,8 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 const SWIPE_DISTANCE = 48;
+/** react-native-modal forwards both to React Native's modal, but its types omit the second. */
+const EDGE_TO_EDGE_PROPS = { statusBarTranslucent: true, navigationBarTranslucent: true };
 
 function SheetPanel({ onClose, title, subtitle, footer, children }: SheetProps) {
   const { t } = useTranslation();
@@ -123,9 +125,7 @@ export function Sheet(props: SheetProps) {
       backdropColor={colors.backdrop}
       backdropOpacity={0.55}
       deviceHeight={height + insets.top + insets.bottom}
-      statusBarTranslucent
-      {...{ navigationBarTranslucent: true }}
-      aria-label={props.title}
+      {...EDGE_TO_EDGE_PROPS}
       style={{ margin: 0 }}
     >
       {/* A modal is a separate window, which does not inherit the theme's CSS variables. */}

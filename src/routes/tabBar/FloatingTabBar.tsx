@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withSpring,
@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useDevice } from '../../device/DeviceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useBottomInset } from '../../hooks/useScreenScroll';
 import { shadows } from '../../theme/colors';
 import { layout } from '../../theme/layout';
@@ -22,7 +23,6 @@ interface FloatingTabBarProps extends BottomTabBarProps {
 
 const COMPACT_SCALE = 0.92;
 const CAPSULE_PADDING = 5;
-const NARROW_WINDOW_WIDTH = 360;
 const INDICATOR_SPRING = { duration: 380, dampingRatio: 0.82 };
 
 /** A capsule of labelled tabs, and the navigator's last route as a separate round button. */
@@ -30,7 +30,7 @@ export function FloatingTabBar({ state, navigation, isCompact }: FloatingTabBarP
   const device = useDevice();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const [tabsWidth, setTabsWidth] = useState(0);
 
   const capsuleTabCount = state.routes.length - 1;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { TabParamList } from '../paramLists';
 import { TAB_ICONS } from './tabIcons';
 
@@ -15,6 +16,7 @@ interface TabButtonProps {
 
 export function TabButton({ name, isSelected, isLabelVisible = true, onPress }: TabButtonProps) {
   const { t } = useTranslation('navigation');
+  const isNarrow = useIsNarrowWindow();
   const color = isSelected ? 'onInkAccent' : 'onInkSecondary';
   return (
     <PressableScale
@@ -39,6 +41,7 @@ export function TabButton({ name, isSelected, isLabelVisible = true, onPress }: 
           color={color}
           allowFontScaling={false}
           className="-mx-2"
+          style={isNarrow && { fontSize: 10 }}
           numberOfLines={1}
         >
           {t(name)}

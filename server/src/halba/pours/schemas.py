@@ -39,6 +39,10 @@ class VenuePourResponse(PourResponse):
 
     card_last4: str
     holder_name: str | None
+    # What `unbilled_ml` would have cost.
+    unbilled_minor: int
+    # The card has been returned or unlinked since, so its balance is someone else's.
+    has_holder_changed: bool
 
 
 class ServicePourTotals(Response):

@@ -16,6 +16,7 @@ from halba.models.station import Tap
 from halba.models.user import User
 from halba.models.venue import Venue
 from halba.pours.listing import POUR_SORT_KEYS, select_pours
+from halba.pours.rules import get_cost_minor
 from halba.pours.schemas import PourKind, ServicePourTotals, VenuePourResponse
 from halba.sessions.listing import build_holder_name
 from halba.venues.access import Staff
@@ -92,11 +93,9 @@ def _get_period_start(venue: Venue, day_count: int) -> datetime:
     return get_business_day_start(venue, today - timedelta(days=day_count - 1))
 
 
-def _select_venue_pours() -> Select[Pour, Venue, Product, int, str, str | None]:
+def _select_venue_pours() -> Select[Pour, Venue, Product, int, Card, str | None]:
     pours = select_pours().join(Card, Card.id == Pour.card_id)
-    return pours.with_only_columns(
-        Pour, Venue, Product, Tap.number, Card.number_last4, build_holder_name(Pour)
-    )
+    return pours.with_only_columns(Pour, Venue, Product, Tap.number, Card, build_holder_name(Pour))
 
 
 def _build_venue_pour(
@@ -104,7 +103,7 @@ def _build_venue_pour(
     venue: Venue,
     product: Product,
     tap_number: int,
-    card_last4: str,
+    card: Card,
     holder_name: str | None,
 ) -> VenuePourResponse:
     return VenuePourResponse.from_record(
@@ -112,8 +111,10 @@ def _build_venue_pour(
         venue=venue,
         product=product,
         tap_number=tap_number,
-        card_last4=card_last4,
+        card_last4=card.number_last4,
         holder_name=holder_name,
+        unbilled_minor=get_cost_minor(pour.unbilled_ml, pour.price_per_100ml_minor),
+        has_holder_changed=pour.card_generation != card.generation,
     )
 
 

@@ -452,6 +452,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "former_card_owners",
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("card_generation", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_former_card_owners_card_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_former_card_owners_user_id")
+        ),
+        sa.PrimaryKeyConstraint("card_id", "card_generation", name=op.f("pk_former_card_owners")),
+    )
+    op.create_index(
+        op.f("ix_former_card_owners_user_id"), "former_card_owners", ["user_id"], unique=False
+    )
+    op.create_table(
         "kegs",
         sa.Column("venue_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,6 +1,6 @@
 """Lists of cards: a customer's own, and a venue's with search."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.accounts.search import build_matches_user
@@ -83,4 +83,4 @@ def _build_matches_query(query: str) -> ColumnElement[bool]:
         return Card.number_last4.between(
             digits.ljust(LAST_DIGIT_COUNT, "0"), digits.ljust(LAST_DIGIT_COUNT, "9")
         )
-    return and_(*map(build_matches_user, query.split()))
+    return build_matches_user(query)

@@ -9,7 +9,7 @@ from halba.age_verifications.status import build_is_holder_verified
 from halba.age_verifications.walk_in import end_guest_verification
 from halba.cards.reservations import build_is_reserved
 from halba.core.clock import get_current_time
-from halba.models.card import Card
+from halba.models.card import Card, FormerCardOwner
 from halba.models.drink_limit import DrinkLimitExtension
 from halba.models.pour import Pour, PourAuthorisation
 from halba.models.pour_session import PourSession
@@ -44,6 +44,10 @@ async def release_card(db: AsyncSession, card: Card) -> None:
     await close_card_session(db, card.id)
     await release_reservations(db, card)
     await end_guest_verification(db, card)
+    if card.owner_id is not None:
+        db.add(
+            FormerCardOwner(card_id=card.id, card_generation=card.generation, user_id=card.owner_id)
+        )
     card.owner_id = None
     card.generation += 1
 

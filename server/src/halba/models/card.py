@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from halba.models.base import CreationTime, VenueEntity
+from halba.models.base import Base, CreationTime, VenueEntity
 
 
 class CardKind(StrEnum):
@@ -72,3 +72,13 @@ class Card(VenueEntity):
         ForeignKey("memberships.id", ondelete="SET NULL"), index=True
     )
     created_at: Mapped[CreationTime]
+
+
+class FormerCardOwner(Base):
+    """Who owned a past generation of a card, so that export and erasure find its ledger rows."""
+
+    __tablename__ = "former_card_owners"
+
+    card_id: Mapped[UUID] = mapped_column(ForeignKey("cards.id"), primary_key=True)
+    card_generation: Mapped[int] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

@@ -4,7 +4,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ro } from 'date-fns/locale/ro';
 import { parseISO } from 'date-fns/parseISO';
-import { subHours } from 'date-fns/subHours';
+import { subDays } from 'date-fns/subDays';
 
 import { i18n, type Language } from '../i18n/i18n';
 
@@ -74,7 +74,7 @@ export function toBusinessDate(
 ): string {
   const wallClock = toWallClock(input, venue.timezone);
   const isBeforeStart = wallClock.getHours() < venue.businessDayStartHour;
-  return toCalendarDate(isBeforeStart ? subHours(wallClock, wallClock.getHours() + 1) : wallClock);
+  return toCalendarDate(isBeforeStart ? subDays(wallClock, 1) : wallClock);
 }
 
 function countDaysAgo(input: DateInput, { timeZone }: DateContext): number {

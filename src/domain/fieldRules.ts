@@ -17,21 +17,27 @@ interface NumberRuleOptions extends Range {
   /** Converts the typed number, scaled by 10^`maxDecimals`, to the unit of `min` and `max`. */
   convert: (scaledValue: number) => number;
   formatLimit: (limit: number) => string;
+  /** A unit that may be typed after the number. */
+  suffix?: RegExp;
 }
 
-function parseFieldText(text: unknown, maxDecimals: number) {
-  return parseDecimal(String(text).replace(/%\s*$/, ''), maxDecimals);
-}
-
-function getParseErrorMessage(text: unknown, maxDecimals: number): string {
+function getParseErrorMessage(text: string, maxDecimals: number): string {
   if (maxDecimals === 0) return i18n.t('validation.wholeNumber');
-  if (parseFieldText(text, maxDecimals).status === 'invalid') return i18n.t('validation.number');
+  if (parseDecimal(text, maxDecimals).status === 'invalid') return i18n.t('validation.number');
   return maxDecimals === 2
     ? i18n.t('validation.twoDecimals')
     : i18n.t('validation.maxDecimals', { count: maxDecimals });
 }
 
-function createTypedNumberRule({ min, max, maxDecimals, convert, formatLimit }: NumberRuleOptions) {
+function createTypedNumberRule({
+  min,
+  max,
+  maxDecimals,
+  convert,
+  formatLimit,
+  suffix,
+}: NumberRuleOptions) {
+  const removeSuffix = (text: string) => (suffix ? text.replace(suffix, '') : text);
   const getRangeMessage = () =>
     i18n.t('validation.range', { min: formatLimit(min), max: formatLimit(max) });
 
@@ -39,10 +45,12 @@ function createTypedNumberRule({ min, max, maxDecimals, convert, formatLimit }: 
     .transform((value: number, text: unknown) => {
       if (typeof text !== 'string') return value;
       if (text.trim() === '') return undefined;
-      const result = parseFieldText(text, maxDecimals);
+      const result = parseDecimal(removeSuffix(text), maxDecimals);
       return result.status === 'parsed' ? convert(result.scaledValue) : NaN;
     })
-    .typeError(({ originalValue }) => getParseErrorMessage(originalValue, maxDecimals))
+    .typeError(({ originalValue }) =>
+      getParseErrorMessage(removeSuffix(String(originalValue)), maxDecimals),
+    )
     .min(min, getRangeMessage)
     .max(max, getRangeMessage)
     .required(getRequiredMessage);
@@ -53,6 +61,7 @@ export function createNumberRule({ maxDecimals = 0, ...range }: Range & { maxDec
   return createTypedNumberRule({
     ...range,
     maxDecimals,
+    suffix: /%\s*$/,
     convert: (scaledValue) => scaledValue / 10 ** maxDecimals,
     formatLimit: (limit) =>
       formatDecimal(limit, getLanguage(), { maxDecimals, useGrouping: false }),

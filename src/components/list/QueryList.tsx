@@ -62,7 +62,7 @@ export function QueryList<Item extends { id: string }>({
     if (entry.type === 'header') {
       return (
         <View className="pb-2.5">
-          <SectionHeader {...entry.header} />
+          <SectionHeader {...entry.getHeader()} />
         </View>
       );
     }

@@ -8,7 +8,7 @@ export interface ListSections<Item> {
 }
 
 export type ListEntry<Item> =
-  | { type: 'header'; key: string; header: SectionHeaderProps }
+  | { type: 'header'; key: string; getHeader: () => SectionHeaderProps }
   | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
 /** Flattens items to section headers and rows that know their position in their group. */
@@ -34,7 +34,8 @@ export function createListEntries<Item>(
       isLast: index === group.items.length - 1,
     }));
     if (!sections) return rows;
-    const header = sections.getHeader(group.key, group.items);
-    return [{ type: 'header', key: `header-${getItemKey(group.items[0])}`, header }, ...rows];
+    // Deferred, so that only the headers on screen are formatted.
+    const getHeader = () => sections.getHeader(group.key, group.items);
+    return [{ type: 'header', key: `header-${getItemKey(group.items[0])}`, getHeader }, ...rows];
   });
 }

@@ -70,7 +70,7 @@ function createResponse(config: InternalAxiosRequestConfig, status: number, body
     status,
     statusText: '',
     headers: {},
-    data: JSON.stringify(body),
+    data: body instanceof ArrayBuffer ? body : JSON.stringify(body),
   };
   if (status < 400) return response;
   throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);

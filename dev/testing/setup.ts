@@ -44,5 +44,11 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+// react-native-modal uses InteractionManager, whose deprecation warning would end every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: (key: string, message: string) =>
+    key !== 'interaction-manager-deprecated' && console.warn(message),
+}));
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
 jest.mock('../../global.css', () => ({}));

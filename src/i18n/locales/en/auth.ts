@@ -1,1 +1,30 @@
-export const auth = {};
+export const auth = {
+  brand: { name: 'Halba', descriptor: 'Self-pour card' },
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  signIn: {
+    tagline: 'Pour your own. Pay by the millilitre.',
+    email: 'Email',
+    emailPlaceholder: 'name@example.com',
+    submit: 'Send me a code',
+    or: 'or',
+    providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
+    providerFailed: "That sign-in didn't finish. Try again, or use your email.",
+    privacy: 'Privacy',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'We sent a 6-digit code to',
+    label: 'Sign-in code',
+    hint: "It works for 10 minutes. Can't find it? Look in your spam folder.",
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'We sent you a new code',
+  },
+  name: {
+    title: 'What should we call you?',
+    message: 'Staff see your name when they scan your card. You can change it any time.',
+    skip: 'Skip for now',
+  },
+  deletionCancelled: "Welcome back! Your account won't be deleted.",
+};

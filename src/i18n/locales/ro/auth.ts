@@ -1,1 +1,30 @@
-export const auth = {};
+export const auth = {
+  brand: { name: 'Halba', descriptor: 'Card de autoservire' },
+  greetings: { morning: 'Bună dimineața', afternoon: 'Bună ziua', evening: 'Bună seara' },
+  signIn: {
+    tagline: 'Îți torni cât vrei. Plătești la mililitru.',
+    email: 'E-mail',
+    emailPlaceholder: 'nume@example.com',
+    submit: 'Trimite-mi un cod',
+    or: 'sau',
+    providers: { apple: 'Continuă cu Apple', google: 'Continuă cu Google' },
+    providerFailed: 'Autentificarea nu s-a încheiat. Încearcă din nou sau folosește e-mailul.',
+    privacy: 'Confidențialitate',
+  },
+  code: {
+    title: 'Verifică-ți e-mailul',
+    sentTo: 'Am trimis un cod de 6 cifre la',
+    label: 'Cod de autentificare',
+    hint: 'Este valabil 10 minute. Nu îl găsești? Caută și în Spam.',
+    submit: 'Intră în cont',
+    resend: 'Trimite un cod nou',
+    resendIn: 'Cod nou în {{seconds}} s',
+    resent: 'Ți-am trimis un cod nou',
+  },
+  name: {
+    title: 'Cum să-ți spunem?',
+    message: 'Personalul îți vede numele când îți scanează cardul. Îl poți schimba oricând.',
+    skip: 'Mai târziu',
+  },
+  deletionCancelled: 'Bine ai revenit! Contul tău nu va mai fi șters.',
+};

@@ -1,0 +1,35 @@
+import Cards from 'iconsax-react-nativejs/dist/esm/Cards';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { ListRow } from '../../components/list/ListRow';
+import { RowGroup } from '../../components/list/RowGroup';
+import { Notice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useFormat } from '../../hooks/useFormat';
+
+export function RemainingBalances({ cards }: { cards: Schemas['CardResponse'][] }) {
+  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const format = useFormat();
+  if (cards.length === 0)
+    return <Notice tone="success" icon={TickCircle} message={t('noBalance')} />;
+
+  return (
+    <>
+      <SectionHeader title={t('balances')} />
+      <RowGroup>
+        {cards.map(({ id, venue, numberLast4, balanceMinor }) => (
+          <ListRow
+            key={id}
+            icon={Cards}
+            title={venue.name}
+            subtitle={t('card', { last4: numberLast4 })}
+            value={format.money(balanceMinor, venue.currency)}
+          />
+        ))}
+      </RowGroup>
+      <Notice message={t('balancesNotice')} />
+    </>
+  );
+}

@@ -63,3 +63,52 @@ async def test_price_change_is_audited(bar, factory):
 
     [entry] = await factory.fetch_all(AuditEntry)
     assert entry.changes == [{"field": "pricePer100mlMinor", "oldValue": 1200, "newValue": 900}]
+
+
+async def set_archived(bar, product, archived):
+    return await bar.manager_client.patch(f"/products/{product.id}", json={"archived": archived})
+
+
+async def list_names(bar, **params):
+    response = await bar.manager_client.get(f"/venues/{bar.venue.id}/products", params=params)
+    return [product["name"] for product in response.json()["items"]]
+
+
+async def test_product_with_a_pouring_keg_is_on_tap(bar):
+    response = await bar.manager_client.get(f"/products/{bar.product.id}")
+
+    assert response.json()["onTap"] is True
+
+
+async def test_archived_product_moves_to_the_archived_list(bar, factory):
+    product = await factory.create_product(bar.venue, name="Toamna")
+
+    await set_archived(bar, product, True)
+
+    assert await list_names(bar) == ["Someș Pils"]
+    assert await list_names(bar, archived=True) == ["Toamna"]
+
+
+async def test_restored_product_is_listed_again(bar, factory):
+    product = await factory.create_product(bar.venue, name="Toamna", archived=True)
+
+    await set_archived(bar, product, False)
+
+    assert await list_names(bar) == ["Someș Pils", "Toamna"]
+
+
+async def test_product_whose_keg_is_empty_can_be_archived(bar):
+    await bar.manager_client.post(f"/kegs/{bar.keg.id}/empty")
+
+    response = await set_archived(bar, bar.product, True)
+
+    assert response.json()["archived"] is True
+
+
+async def test_product_above_half_a_percent_cannot_become_alcohol_free(bar, factory):
+    response = await bar.manager_client.patch(
+        f"/products/{bar.product.id}", json={"alcoholic": False}
+    )
+
+    assert list(response.json()["fieldErrors"]) == ["alcoholic"]
+    assert (await factory.reload(bar.product)).alcoholic

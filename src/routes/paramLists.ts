@@ -36,19 +36,18 @@ export type RootStackParamList = {
   UnbilledPours: undefined;
   CardDetail: { cardId: string };
   IssueCards: { tagUid?: string } | undefined;
-  SelectCard: {
-    purpose: 'transfer' | 'replace' | 'linkCustomer' | 'attachTag';
-    cardId?: string;
-    tagUid?: string;
-  };
+  SelectCard:
+    | { purpose: 'transfer' | 'replace' | 'linkCustomer'; cardId: string }
+    | { purpose: 'attachTag'; tagUid: string };
   AgeVerifications: undefined;
   AgeVerificationDetail: { verificationId: string };
   CardAgeCheck: { cardId: string };
 
   ServicePours: undefined;
   ServiceCards: undefined;
-  People: undefined;
-  InvitePerson: undefined;
+  CardBatches: undefined;
+  People: { tab?: 'staff' | 'invitations' | 'users' } | undefined;
+  InvitePerson: { email: string } | undefined;
   Products: undefined;
   ProductForm: { productId?: string } | undefined;
   Kegs: undefined;
@@ -56,7 +55,7 @@ export type RootStackParamList = {
   KegDetail: { kegId: string };
   Stations: undefined;
   StationForm: undefined;
-  StationDetail: { stationId: string };
+  StationDetail: { stationId: string; tapId?: string };
   HappyHours: undefined;
   HappyHourForm: { happyHourId?: string } | undefined;
   Reports: undefined;

@@ -1,3 +1,5 @@
-import type { FakeRoute } from '../router';
+import { kegRoutes } from './taproomKegs';
+import { happyHourRoutes, productRoutes } from './taproomProducts';
+import { stationRoutes } from './taproomStations';
 
-export const taproomRoutes: FakeRoute[] = [];
+export const taproomRoutes = [...productRoutes, ...happyHourRoutes, ...kegRoutes, ...stationRoutes];

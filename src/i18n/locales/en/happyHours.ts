@@ -1,1 +1,37 @@
-export const happyHours = {};
+export const happyHours = {
+  title: 'Happy hours',
+  add: 'Add happy hour',
+  overlapNote: 'Where two overlap, the larger discount applies.',
+  empty: {
+    title: 'No happy hours yet',
+    message:
+      'Lower your prices on chosen days and hours. The taps and the menu follow by themselves.',
+  },
+  onNow: 'On now, until {{time}}',
+  allProducts: 'All products',
+  productCount_one: '{{count}} product',
+  productCount_other: '{{count}} products',
+  form: {
+    createTitle: 'New happy hour',
+    editTitle: 'Edit happy hour',
+    name: 'Name',
+    namePlaceholder: 'After work',
+    discount: 'Discount',
+    weekdays: 'Days',
+    weekdaysRequired: 'Choose at least one day',
+    startTime: 'Starts',
+    endTime: 'Ends',
+    nextDay: 'Ends on the next day',
+    timeZone: "In your venue's time zone",
+    products: 'Applies to',
+    chosenProducts: 'Chosen products',
+    productsRequired: 'Choose at least one product',
+    created: 'Happy hour added',
+  },
+  delete: {
+    action: 'Delete {{name}}',
+    title: 'Delete {{name}}?',
+    message: 'Its discount stops at once. Past pours keep their price.',
+    done: 'Happy hour deleted',
+  },
+};

@@ -1,1 +1,38 @@
-export const happyHours = {};
+export const happyHours = {
+  title: 'Happy hour',
+  add: 'Adaugă o ofertă',
+  overlapNote: 'Când două oferte se suprapun, se aplică reducerea mai mare.',
+  empty: {
+    title: 'Nicio ofertă încă',
+    message:
+      'Scade prețurile în zilele și la orele alese. Robinetele și meniul se actualizează singure.',
+  },
+  onNow: 'Activă până la {{time}}',
+  allProducts: 'Toate produsele',
+  productCount_one: 'Un produs',
+  productCount_few: '{{count}} produse',
+  productCount_other: '{{count}} de produse',
+  form: {
+    createTitle: 'Ofertă nouă',
+    editTitle: 'Editează oferta',
+    name: 'Nume',
+    namePlaceholder: 'După program',
+    discount: 'Reducere',
+    weekdays: 'Zile',
+    weekdaysRequired: 'Alege cel puțin o zi',
+    startTime: 'Începe la',
+    endTime: 'Se termină la',
+    nextDay: 'Se termină a doua zi',
+    timeZone: 'În fusul orar al localului',
+    products: 'Se aplică la',
+    chosenProducts: 'Produse alese',
+    productsRequired: 'Alege cel puțin un produs',
+    created: 'Ofertă adăugată',
+  },
+  delete: {
+    action: 'Șterge {{name}}',
+    title: 'Ștergi {{name}}?',
+    message: 'Reducerea se oprește imediat. Turnările deja făcute își păstrează prețul.',
+    done: 'Ofertă ștearsă',
+  },
+};

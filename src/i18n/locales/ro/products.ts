@@ -1,1 +1,46 @@
-export const products = {};
+export const products = {
+  title: 'Produse',
+  subtitle: 'Prețuri pe 100 ml',
+  add: 'Adaugă produs',
+  active: 'Active',
+  archived: 'Arhivate',
+  onTap: 'La robinet',
+  empty: {
+    title: 'Niciun produs încă',
+    message: 'Adaugă fiecare băutură pe care o servești, cu prețul ei.',
+  },
+  form: {
+    createTitle: 'Produs nou',
+    editTitle: 'Editează produsul',
+    name: 'Nume',
+    style: 'Stil',
+    stylePlaceholder: 'Pilsner, IPA, cidru…',
+    abv: 'Alcool',
+    price: 'Preț pe 100 ml',
+    priceHint: 'Un pahar de {{volume}} costă {{price}}',
+    alcoholic: 'Băutură alcoolică',
+    alcoholicHint: 'Cere verificarea vârstei, dacă localul o folosește. Obligatoriu peste 0,5%.',
+    color: 'Culoare',
+    created: 'Produs adăugat',
+  },
+  colors: {
+    pale: 'Pai',
+    gold: 'Auriu',
+    amber: 'Arămiu',
+    red: 'Roșu',
+    brown: 'Brun',
+    black: 'Negru',
+  },
+  archive: {
+    action: 'Arhivează produsul',
+    title: 'Arhivezi {{name}}?',
+    message:
+      'Nu mai primește butoaie noi, iar cele din stoc nu pot fi puse la robinet. Turnările rămân și îl poți restaura oricând.',
+    confirm: 'Arhivează',
+    done: 'Produs arhivat',
+    onTap: 'Ca să arhivezi produsul, scoate mai întâi butoaiele lui de la robinete.',
+    notice: 'Produsul este arhivat, așa că nu poate fi pus la robinet.',
+    restore: 'Restaurează produsul',
+    restored: 'Produs restaurat',
+  },
+};

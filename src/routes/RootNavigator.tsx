@@ -15,6 +15,7 @@ import { CardAgeCheckScreen } from '../pages/ageVerifications/CardAgeCheckScreen
 import { CodeEntryScreen } from '../pages/auth/CodeEntryScreen';
 import { NamePromptScreen } from '../pages/auth/NamePromptScreen';
 import { SignInScreen } from '../pages/auth/SignInScreen';
+import { CardBatchesScreen } from '../pages/cards/CardBatchesScreen';
 import { CardDetailScreen } from '../pages/cards/CardDetailScreen';
 import { IssueCardsScreen } from '../pages/cards/IssueCardsScreen';
 import { SelectCardScreen } from '../pages/cards/SelectCardScreen';
@@ -93,6 +94,7 @@ const managerScreens = (
   <>
     <Stack.Screen name="ServicePours" getComponent={() => ServicePoursScreen} />
     <Stack.Screen name="ServiceCards" getComponent={() => ServiceCardsScreen} />
+    <Stack.Screen name="CardBatches" getComponent={() => CardBatchesScreen} />
     <Stack.Screen name="People" getComponent={() => PeopleScreen} />
     <Stack.Screen name="InvitePerson" getComponent={() => InvitePersonScreen} />
     <Stack.Screen name="Products" getComponent={() => ProductsScreen} />

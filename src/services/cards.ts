@@ -130,8 +130,8 @@ export const useLinkCustomer = (cardId: string) =>
     request('post', '/cards/{card_id}/link', { path: { card_id: cardId }, body: { credential } }),
   );
 
-export const useAttachTag = (cardId: string) =>
-  useCardMutation((tagUid: string) =>
+export const useAttachTag = () =>
+  useCardMutation(({ cardId, tagUid }: { cardId: string; tagUid: string }) =>
     request('post', '/cards/{card_id}/tag', { path: { card_id: cardId }, body: { tagUid } }),
   );
 

@@ -29,7 +29,6 @@ export const cards = {
   cardCount_other: '{{count}} cards',
   drinkCount_one: '{{count}} drink',
   drinkCount_other: '{{count}} drinks',
-  scanOffline: "Scanning needs a connection. The camera starts when you're back online.",
   list: {
     search: 'Name, number or last 4',
     filters: {
@@ -62,7 +61,8 @@ export const cards = {
     complimentary: '{{amount}} on the house',
     blocked: "This card is blocked. It can't pour or be loaded.",
     holderLeft: 'This person has left the venue, so the card no longer pours.',
-    moreHint: 'Refund, transfer and more',
+    moreHint: 'Refund, transfer, age check',
+    physicalMoreHint: 'Return, refund, transfer, replace',
   },
   age: {
     title: 'Age check',
@@ -100,6 +100,7 @@ export const cards = {
     menuHint: 'Pay back up to {{amount}}',
     limit: 'Up to {{amount}}',
     complimentary: "{{amount}} was on the house and can't be refunded.",
+    blocked: 'This card is blocked. Pay only its rightful holder.',
     action: 'Refund',
     submit: 'Refund {{amount}}',
     success: 'Refunded. Pay out {{amount}}',
@@ -108,8 +109,7 @@ export const cards = {
     title: 'Transfer',
     menuHint: 'Move money to another card',
     select: 'Transfer to',
-    from: 'From',
-    to: 'To',
+    source: 'From: {{card}}',
     action: 'Transfer',
     submit: 'Transfer {{amount}}',
     success: 'Transferred {{amount}}',
@@ -118,6 +118,7 @@ export const cards = {
     title: 'Replace card',
     menuHint: 'For a lost or damaged card',
     select: 'Choose the new card',
+    source: 'Replaces: {{card}}',
     message:
       'Card ·· {{oldLast4}} is blocked, and its {{amount}} and its holder move to card ·· {{newLast4}}.',
     success: 'Card replaced',
@@ -195,7 +196,7 @@ export const cards = {
     message:
       'Only after you have seen the guest. It applies to all of their cards until the business day ends.',
     extra: 'Extra drinks',
-    submit: 'Allow {{drinks}} more',
+    submit: 'Add {{drinks}}',
     success: 'Drink limit extended',
   },
   select: {
@@ -205,7 +206,6 @@ export const cards = {
   },
   tag: {
     select: 'Add the tag to',
-    uid: 'Tag {{tagUid}}',
     title: 'Add the tag?',
     message: 'Whoever holds the tag can pour with the balance of card ·· {{last4}}.',
     confirm: 'Add tag',
@@ -219,6 +219,9 @@ export const cards = {
     count: 'Number of cards',
     countHint: 'Up to {{max}} at a time',
     presets: 'Common batch sizes',
+    tagHeading: 'A new card for this tag',
+    success_one: 'Card issued',
+    success_other: 'Cards issued',
     submitOne: 'Issue card',
     ready_one: 'Your card is ready',
     ready_other: '{{count}} cards are ready',
@@ -250,6 +253,7 @@ export const cards = {
     emptyTitle: 'No service cards yet',
     message:
       "Give staff a card for tasting, waste or line cleaning. Its pours aren't charged, and are listed by person.",
+    sheetMessage: 'It pours without charge or age check, and stops working when the person leaves.',
     noTransactions: 'A service card holds no money',
     pours: 'Service pours',
     issue: 'Issue a service card',

@@ -25,13 +25,12 @@ export const cards = {
     waste: 'Pierderi',
     cleaning: 'Curățare',
   },
-  cardCount_one: 'un card',
+  cardCount_one: 'Un card',
   cardCount_few: '{{count}} carduri',
   cardCount_other: '{{count}} de carduri',
   drinkCount_one: 'o băutură',
   drinkCount_few: '{{count}} băuturi',
   drinkCount_other: '{{count}} de băuturi',
-  scanOffline: 'Scanarea are nevoie de conexiune. Camera pornește când revii online.',
   list: {
     search: 'Nume, număr sau ultimele 4',
     filters: {
@@ -65,7 +64,8 @@ export const cards = {
     complimentary: '{{amount}} din partea casei',
     blocked: 'Cardul este blocat. Nu poate turna și nu poate fi alimentat.',
     holderLeft: 'Persoana a plecat din local, așa că acest card nu mai toarnă.',
-    moreHint: 'Rambursare, transfer și altele',
+    moreHint: 'Rambursare, transfer, vârstă',
+    physicalMoreHint: 'Returnare, rambursare, înlocuire',
   },
   age: {
     title: 'Verificarea vârstei',
@@ -103,6 +103,7 @@ export const cards = {
     menuHint: 'Dă înapoi cel mult {{amount}}',
     limit: 'Cel mult {{amount}}',
     complimentary: 'Suma de {{amount}} este din partea casei și nu se rambursează.',
+    blocked: 'Cardul este blocat. Plătește doar titularului de drept.',
     action: 'Rambursează',
     submit: 'Rambursează {{amount}}',
     success: 'Rambursat. Plătește {{amount}}',
@@ -111,8 +112,7 @@ export const cards = {
     title: 'Transfer',
     menuHint: 'Mută bani pe alt card',
     select: 'Transferă pe',
-    from: 'De pe',
-    to: 'Pe',
+    source: 'De pe: {{card}}',
     action: 'Transferă',
     submit: 'Transferă {{amount}}',
     success: 'Ai transferat {{amount}}',
@@ -121,6 +121,7 @@ export const cards = {
     title: 'Înlocuiește cardul',
     menuHint: 'Pentru un card pierdut sau deteriorat',
     select: 'Alege noul card',
+    source: 'Înlocuiește: {{card}}',
     message:
       'Cardul ·· {{oldLast4}} se blochează, iar soldul de {{amount}} și titularul trec pe cardul ·· {{newLast4}}.',
     success: 'Cardul a fost înlocuit',
@@ -208,7 +209,6 @@ export const cards = {
   },
   tag: {
     select: 'Adaugă eticheta la',
-    uid: 'Eticheta {{tagUid}}',
     title: 'Adaugi eticheta?',
     message: 'Cine are eticheta poate turna din soldul cardului ·· {{last4}}.',
     confirm: 'Adaugă eticheta',
@@ -223,6 +223,10 @@ export const cards = {
     count: 'Număr de carduri',
     countHint: 'Cel mult {{max}} odată',
     presets: 'Loturi uzuale',
+    tagHeading: 'Un card nou pentru această etichetă',
+    success_one: 'Cardul a fost emis',
+    success_few: 'Cardurile au fost emise',
+    success_other: 'Cardurile au fost emise',
     submitOne: 'Emite cardul',
     ready_one: 'Cardul este gata',
     ready_few: '{{count}} carduri sunt gata',
@@ -255,6 +259,8 @@ export const cards = {
     emptyTitle: 'Încă nu există carduri de serviciu',
     message:
       'Dă-le angajaților un card pentru degustare, pierderi sau curățarea liniilor. Turnările nu se taxează și apar pe numele fiecăruia.',
+    sheetMessage:
+      'Toarnă fără plată și fără verificarea vârstei și nu mai funcționează după ce persoana pleacă.',
     noTransactions: 'Un card de serviciu nu are sold',
     pours: 'Turnări de serviciu',
     issue: 'Emite un card de serviciu',

@@ -1,0 +1,99 @@
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
+import More from 'iconsax-react-nativejs/dist/esm/More';
+import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../../api/types';
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/list/ListRow';
+import { RowGroup } from '../../../components/list/RowGroup';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormat } from '../../../hooks/useFormat';
+import type { StaffCard } from '../../../services/cards';
+import type { CardSheetName } from '../sheets/cardSheet';
+import { useCardLabels } from '../useCardLabels';
+
+interface DrinkAllowanceRowProps {
+  allowance: Schemas['DrinkAllowance'];
+  onExtend: () => void;
+}
+
+function DrinkAllowanceRow({ allowance, onExtend }: DrinkAllowanceRowProps) {
+  const { t } = useTranslation('cards');
+  const format = useFormat();
+  const { leftDrinkCount, limitDrinkCount } = allowance;
+  const isReached = leftDrinkCount === 0;
+  const title = isReached
+    ? t('drinks.reached')
+    : t('drinks.left', { left: format.number(leftDrinkCount, 1), limit: limitDrinkCount });
+
+  return (
+    <ListRow
+      icon={Drop}
+      tone={isReached ? 'danger' : 'accent'}
+      title={title}
+      action={
+        <Button
+          write
+          size="small"
+          variant="secondary"
+          label={t('drinks.extend')}
+          onPress={onExtend}
+        />
+      }
+    >
+      {!isReached && <ProgressBar label={title} progress={leftDrinkCount / limitDrinkCount} />}
+    </ListRow>
+  );
+}
+
+interface CardStatusRowsProps {
+  card: StaffCard;
+  onOpenSheet: (name: CardSheetName) => void;
+}
+
+/** What may stop the guest from pouring, and the way to the less frequent actions. */
+export function CardStatusRows({ card, onOpenSheet }: CardStatusRowsProps) {
+  const { t } = useTranslation(['cards', 'common']);
+  const { formatMoney } = useCardLabels();
+  const navigation = useAppNavigation();
+  const ageStatus = card.ageVerification?.status ?? 'none';
+
+  return (
+    <RowGroup>
+      {card.ageCheckRequired && ageStatus !== 'verified' && (
+        <ListRow
+          icon={Personalcard}
+          tone={ageStatus === 'revoked' ? 'danger' : 'warning'}
+          title={t(`age.${ageStatus}`)}
+          subtitle={t('age.hint')}
+          onPress={() => navigation.navigate('CardAgeCheck', { cardId: card.id })}
+        />
+      )}
+      {card.reservedMinor > 0 && (
+        <ListRow
+          icon={Clock}
+          tone="warning"
+          title={t('release.row', { amount: formatMoney(card.reservedMinor) })}
+          subtitle={t('release.rowHint', { amount: formatMoney(card.availableMinor) })}
+          onPress={() => onOpenSheet('release')}
+        />
+      )}
+      {card.drinkAllowance && (
+        <DrinkAllowanceRow
+          allowance={card.drinkAllowance}
+          onExtend={() => onOpenSheet('drinkLimit')}
+        />
+      )}
+      <ListRow
+        icon={More}
+        tone="neutral"
+        title={t('common:actions.more')}
+        subtitle={t(card.kind === 'physical' ? 'detail.physicalMoreHint' : 'detail.moreHint')}
+        onPress={() => onOpenSheet('menu')}
+      />
+    </RowGroup>
+  );
+}

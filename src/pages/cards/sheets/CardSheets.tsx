@@ -1,0 +1,36 @@
+import type { StaffCard } from '../../../services/cards';
+import { AdjustSheet } from './AdjustSheet';
+import { CARD_COMMANDS, type CardSheetName } from './cardSheet';
+import { CommandSheet } from './CommandSheet';
+import { DrinkLimitSheet } from './DrinkLimitSheet';
+import { LoadSheet } from './LoadSheet';
+import { MenuSheet } from './MenuSheet';
+import { RefundSheet } from './RefundSheet';
+import { ReturnSheet } from './ReturnSheet';
+import { SessionSheet } from './SessionSheet';
+
+interface CardSheetsProps {
+  card: StaffCard;
+  sheetName: CardSheetName | undefined;
+  onOpen: (name: CardSheetName) => void;
+  onClose: () => void;
+  onOutdated: () => Promise<void>;
+}
+
+export function CardSheets({ card, sheetName, onOpen, onClose, onOutdated }: CardSheetsProps) {
+  const getProps = (name: CardSheetName) => ({ card, visible: name === sheetName, onClose });
+  return (
+    <>
+      <MenuSheet {...getProps('menu')} onOpenSheet={onOpen} />
+      <LoadSheet {...getProps('load')} />
+      <AdjustSheet {...getProps('adjust')} />
+      <RefundSheet {...getProps('refund')} />
+      <ReturnSheet {...getProps('return')} onOutdated={onOutdated} />
+      <SessionSheet {...getProps('session')} />
+      <DrinkLimitSheet {...getProps('drinkLimit')} />
+      {CARD_COMMANDS.map((command) => (
+        <CommandSheet key={command} {...getProps(command)} command={command} />
+      ))}
+    </>
+  );
+}

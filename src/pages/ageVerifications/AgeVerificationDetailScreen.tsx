@@ -1,3 +1,7 @@
-import { Screen } from '../../components/Screen';
+import { useRouteParams } from '../../hooks/useAppNavigation';
+import { VerificationView } from './VerificationView';
 
-export const AgeVerificationDetailScreen = () => <Screen title="AgeVerificationDetail" />;
+export function AgeVerificationDetailScreen() {
+  const { verificationId } = useRouteParams('AgeVerificationDetail');
+  return <VerificationView verificationId={verificationId} />;
+}

@@ -1,3 +1,49 @@
-import { Screen } from '../../components/Screen';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
+import { useTranslation } from 'react-i18next';
 
-export const PeopleScreen = () => <Screen title="People" />;
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useMembership } from '../../hooks/useMembership';
+import { InvitationList } from './InvitationList';
+import { PeopleList } from './PeopleList';
+
+const TABS = ['staff', 'invitations', 'users'] as const;
+
+export function PeopleScreen() {
+  const { t } = useTranslation('people');
+  const navigation = useAppNavigation();
+  const { venue } = useMembership();
+  const tab = useRouteParams('People')?.tab ?? 'staff';
+
+  const inviteAction = {
+    write: true,
+    icon: UserAdd,
+    label: t('invite.title'),
+    onPress: () => navigation.navigate('InvitePerson'),
+  };
+  const tabs = (
+    <SegmentedControl
+      options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+      value={tab}
+      onChange={(value) => navigation.setParams({ tab: value })}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={venue.name}
+      right={<IconButton variant="primary" {...inviteAction} />}
+      scroll={false}
+    >
+      {tab === 'invitations' ? (
+        <InvitationList header={tabs} emptyAction={<Button {...inviteAction} />} />
+      ) : (
+        <PeopleList kind={tab} header={tabs} />
+      )}
+    </Screen>
+  );
+}

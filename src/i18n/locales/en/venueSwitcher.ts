@@ -1,1 +1,25 @@
-export const venueSwitcher = {};
+export const venueSwitcher = {
+  title: 'Switch venue',
+  subtitle: 'Use Halba as a guest or as staff',
+  customerSection: 'For you',
+  customer: 'Customer',
+  customerDescription: 'Your code, cards and history',
+  staffSection: 'Where you work',
+  empty: {
+    title: "You're not on a venue's team",
+    message: 'Ask a manager to invite {{email}}. The invitation appears here.',
+  },
+  invitation: {
+    section: 'Invitations',
+    roles: { operator: 'Join as an operator', manager: 'Join as a manager' },
+    validUntil: 'Valid until {{date}}',
+    accept: 'Accept',
+    acceptLabel: 'Accept the invitation to {{venue}}',
+    accepted: 'Welcome to {{venue}}',
+    decline: 'Decline',
+    declineLabel: 'Decline the invitation to {{venue}}',
+    declineTitle: 'Decline this invitation?',
+    declineMessage: 'To join {{venue}} later, you need a new one.',
+    declined: 'Invitation declined',
+  },
+};

@@ -1,1 +1,74 @@
-export const ageVerifications = {};
+export const ageVerifications = {
+  title: 'Verificări de vârstă',
+  detailTitle: 'Verificarea vârstei',
+  tabs: { pending: 'În așteptare', decided: 'Istoric' },
+  search: 'Caută după nume sau e-mail',
+  empty: {
+    pending: {
+      title: 'Nu așteaptă nimeni',
+      message: 'Cererile clienților apar aici. Ca să verifici pe cineva la bar, scanează-i cardul.',
+    },
+    decided: {
+      title: 'Nicio verificare încă',
+      message: 'Scanează cardul unui client ca să îi verifici actul.',
+    },
+    action: 'Scanează un card',
+  },
+  walkInGuest: 'Client fără cont',
+  deletedAccount: 'Cont șters',
+  card: 'Card ·· {{last4}}',
+  hasPhoto: 'Foto',
+  checkInPerson: 'Cere un act de identitate și verifică dacă fotografia corespunde clientului.',
+  docTypes: {
+    national_id: 'Carte de identitate',
+    passport: 'Pașaport',
+    driving_licence: 'Permis de conducere',
+    residence_permit: 'Permis de ședere',
+  },
+  fields: {
+    docType: 'Document',
+    birthYear: 'Anul nașterii',
+    createdAt: 'Cerută pe',
+    verifiedAt: 'Aprobată pe',
+    verifiedBy: 'Aprobată de',
+    validUntil: 'Valabilă până pe',
+    expiredAt: 'Încheiată pe',
+    revokedAt: 'Revocată pe',
+    revokedBy: 'Revocată de',
+    rejectedAt: 'Respinsă pe',
+    rejectedBy: 'Respinsă de',
+  },
+  photo: {
+    label: 'Fotografia actului',
+    enlarge: 'Mărește fotografia',
+    retention: 'Se șterge când iei decizia',
+    failed: 'Nu am putut încărca fotografia. Încearcă din nou sau verifică personal actul.',
+  },
+  approve: {
+    submit: 'Aprobă',
+    birthYearPlaceholder: 'De exemplu 1994',
+    birthYearFormat: 'Scrie anul cu patru cifre, de exemplu 1994',
+    birthdayPassed: 'Ziua de naștere a trecut anul acesta',
+    userValidity: 'Valabilă 12 luni, doar în acest local.',
+    guestValidity:
+      'Valabilă până la închiderea zilei sau până la returnarea ori asocierea cardului.',
+    success: 'Vârstă verificată',
+  },
+  statusWithReason: '{{status}}. Motiv: {{reason}}',
+  reject: {
+    action: 'Respinge cererea',
+    title: 'Respingi cererea?',
+    message: 'Clientul vede motivul și poate trimite o cerere nouă.',
+    confirm: 'Respinge',
+    success: 'Cerere respinsă',
+  },
+  revoke: {
+    action: 'Revocă verificarea',
+    title: 'Revoci verificarea?',
+    message:
+      'Clientul nu mai poate turna băuturi alcoolice până la o nouă verificare și vede motivul.',
+    confirm: 'Revocă',
+    success: 'Verificare revocată',
+  },
+  reasonPlaceholder: 'De exemplu: actul nu corespunde',
+};

@@ -1,1 +1,25 @@
-export const venueSwitcher = {};
+export const venueSwitcher = {
+  title: 'Schimbă localul',
+  subtitle: 'Treci între contul de client și echipă',
+  customerSection: 'Pentru tine',
+  customer: 'Client',
+  customerDescription: 'Codul, cardurile și istoricul tău',
+  staffSection: 'Unde lucrezi',
+  empty: {
+    title: 'Nu faci parte din echipa unui local',
+    message: 'Cere-i unui manager să invite adresa {{email}}. Invitația apare aici.',
+  },
+  invitation: {
+    section: 'Invitații',
+    roles: { operator: 'Alătură-te ca operator', manager: 'Alătură-te ca manager' },
+    validUntil: 'Valabilă până pe {{date}}',
+    accept: 'Acceptă',
+    acceptLabel: 'Acceptă invitația la {{venue}}',
+    accepted: 'Bun venit la {{venue}}',
+    decline: 'Refuză',
+    declineLabel: 'Refuză invitația la {{venue}}',
+    declineTitle: 'Refuzi invitația?',
+    declineMessage: 'Ca să te alături mai târziu echipei {{venue}}, ai nevoie de una nouă.',
+    declined: 'Invitație refuzată',
+  },
+};

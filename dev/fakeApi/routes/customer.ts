@@ -1,3 +1,4 @@
-import type { FakeRoute } from '../router';
+import { discoveryRoutes } from './customerDiscovery';
+import { historyRoutes } from './customerHistory';
 
-export const customerRoutes: FakeRoute[] = [];
+export const customerRoutes = [...discoveryRoutes, ...historyRoutes];

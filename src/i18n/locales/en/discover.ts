@@ -1,1 +1,59 @@
-export const discover = {};
+export const discover = {
+  title: 'Discover',
+  order: {
+    locating: 'Finding your location…',
+    distance: 'Nearest venues first',
+    name: 'Venues from A to Z',
+  },
+  searchCity: 'Search by city',
+  hasTaps: 'Has taps',
+  digitalMenu: 'Digital menu',
+  happyHour: 'Happy hour',
+  tapCount_one: '{{count}} tap',
+  tapCount_other: '{{count}} taps',
+  showOnMap: 'Show {{venue}} on the map',
+  location: {
+    denied: 'Allow location to see the nearest venues first.',
+    unavailable: "We couldn't find your location.",
+  },
+  empty: {
+    title: 'No venues yet',
+    message: 'Venues show up here as soon as they start using Halba.',
+  },
+  venue: 'Venue',
+  balance: {
+    title: 'Your balance',
+    blocked: '{{amount}} is blocked',
+  },
+  drinks: {
+    title: 'Drinks left today',
+    value: '{{left}} of {{limit}}',
+    hint: "Alcohol-free doesn't count",
+    reached: 'You can still pour alcohol-free',
+    limit: 'Daily drink limit',
+  },
+  age: {
+    request: 'Request verification',
+    notRequired: 'No age check needed',
+    minAge: 'Alcohol is for ages {{minAge}} and up',
+    needed: 'Age check needed',
+    showId: 'Show your ID at the bar, once a year',
+    titles: {
+      pending: 'Age check pending',
+      verified: 'Age verified',
+      rejected: 'Age check rejected',
+      revoked: 'Age check revoked',
+      expired: 'Age check expired',
+    },
+  },
+  menu: {
+    title: 'On tap now',
+    priceUnit: 'Price per 100 ml',
+    taps_one: 'Tap {{numbers}}',
+    taps_other: 'Taps {{numbers}}',
+    happyHour: '−{{percent}}% until {{time}}',
+    regularPrice: 'Regular price {{amount}}',
+    empty: { title: 'Nothing on tap right now', message: 'Check again later, or ask at the bar.' },
+    unavailable: { title: 'No digital menu', message: "Ask at the bar what's on tap." },
+  },
+};

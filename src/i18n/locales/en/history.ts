@@ -1,1 +1,25 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  kinds: { pours: 'Pours', sessions: 'Sessions' },
+  venue: 'Venue',
+  allVenues: 'All venues',
+  moreVenues: 'Show more venues',
+  empty: {
+    pours: 'No pours yet',
+    sessions: 'No sessions yet',
+    message: 'Everything you pour shows up here, with its volume and cost.',
+    action: 'Find a venue',
+  },
+  tap: 'Tap {{number}}',
+  voided: 'Voided',
+  session: {
+    title: 'Session',
+    statuses: { open: 'Open', closed: 'Closed' },
+    poured: 'Poured',
+    spent: 'Spent',
+    card: 'Paid with',
+    opened: 'Started',
+    closed: 'Ended',
+    noPours: 'No pours in this session',
+  },
+};

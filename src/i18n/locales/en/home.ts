@@ -1,1 +1,20 @@
-export const home = {};
+export const home = {
+  greeting: 'Hi, {{name}}',
+  greetingWithoutName: 'Hi there',
+  showCode: 'Show code',
+  totalBalance: 'Total balance',
+  otherTotals: 'and {{amounts}}',
+  cardCount_one: 'On one card',
+  cardCount_other: 'Across {{count}} cards',
+  virtualCard: 'Virtual card',
+  unnamedHolder: 'Your card',
+  readyToUse: 'Ready to use',
+  myCards: 'My cards',
+  ageChecks: 'Age checks',
+  discover: 'Discover',
+  lastPours: 'Last pours',
+  noPours: {
+    title: 'No pours yet',
+    message: "Hold your code or card up to a tap's reader to pour.",
+  },
+};

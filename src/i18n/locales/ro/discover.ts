@@ -1,1 +1,61 @@
-export const discover = {};
+export const discover = {
+  title: 'Descoperă',
+  order: {
+    locating: 'Îți căutăm locația…',
+    distance: 'Cele mai apropiate localuri',
+    name: 'Localuri de la A la Z',
+  },
+  searchCity: 'Caută după oraș',
+  hasTaps: 'Cu robinete',
+  digitalMenu: 'Meniu digital',
+  happyHour: 'Happy hour',
+  tapCount_one: 'un robinet',
+  tapCount_few: '{{count}} robinete',
+  tapCount_other: '{{count}} de robinete',
+  showOnMap: 'Arată {{venue}} pe hartă',
+  location: {
+    denied: 'Permite accesul la locație ca să vezi localurile din apropiere.',
+    unavailable: 'Nu ți-am putut găsi locația.',
+  },
+  empty: {
+    title: 'Niciun local încă',
+    message: 'Localurile apar aici imediat ce încep să folosească Halba.',
+  },
+  venue: 'Local',
+  balance: {
+    title: 'Soldul tău',
+    blocked: 'Sold blocat: {{amount}}',
+  },
+  drinks: {
+    title: 'Băuturi rămase azi',
+    value: '{{left}} din {{limit}}',
+    hint: 'Cele fără alcool nu se pun',
+    reached: 'Poți turna în continuare fără alcool',
+    limit: 'Limita zilnică de băuturi',
+  },
+  age: {
+    request: 'Cere verificarea',
+    notRequired: 'Fără verificarea vârstei',
+    minAge: 'Vârsta minimă pentru alcool: {{minAge}}',
+    needed: 'Trebuie să-ți verificăm vârsta',
+    showId: 'Arată actul la bar, o dată pe an',
+    titles: {
+      pending: 'Verificare în așteptare',
+      verified: 'Vârstă verificată',
+      rejected: 'Verificare respinsă',
+      revoked: 'Verificare revocată',
+      expired: 'Verificare expirată',
+    },
+  },
+  menu: {
+    title: 'Acum la robinet',
+    priceUnit: 'Preț pe 100 ml',
+    taps_one: 'Robinetul {{numbers}}',
+    taps_few: 'Robinetele {{numbers}}',
+    taps_other: 'Robinetele {{numbers}}',
+    happyHour: '−{{percent}}% până la {{time}}',
+    regularPrice: 'Preț obișnuit {{amount}}',
+    empty: { title: 'Nimic la robinet acum', message: 'Revino mai târziu sau întreabă la bar.' },
+    unavailable: { title: 'Fără meniu digital', message: 'Întreabă la bar ce este la robinet.' },
+  },
+};

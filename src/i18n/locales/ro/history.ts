@@ -1,1 +1,25 @@
-export const history = {};
+export const history = {
+  title: 'Istoric',
+  kinds: { pours: 'Turnări', sessions: 'Sesiuni' },
+  venue: 'Local',
+  allVenues: 'Toate localurile',
+  moreVenues: 'Arată mai multe localuri',
+  empty: {
+    pours: 'Nicio turnare încă',
+    sessions: 'Nicio sesiune încă',
+    message: 'Tot ce torni apare aici, cu volumul și costul.',
+    action: 'Găsește un local',
+  },
+  tap: 'Robinetul {{number}}',
+  voided: 'Anulată',
+  session: {
+    title: 'Sesiune',
+    statuses: { open: 'Deschisă', closed: 'Închisă' },
+    poured: 'Ai turnat',
+    spent: 'Ai cheltuit',
+    card: 'Plătit cu',
+    opened: 'Început',
+    closed: 'Sfârșit',
+    noPours: 'Nicio turnare în această sesiune',
+  },
+};

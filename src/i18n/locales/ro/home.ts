@@ -1,1 +1,21 @@
-export const home = {};
+export const home = {
+  greeting: 'Salut, {{name}}',
+  greetingWithoutName: 'Salut',
+  showCode: 'Arată codul',
+  totalBalance: 'Sold total',
+  otherTotals: 'și {{amounts}}',
+  cardCount_one: 'Pe un card',
+  cardCount_few: 'Pe {{count}} carduri',
+  cardCount_other: 'Pe {{count}} de carduri',
+  virtualCard: 'Card virtual',
+  unnamedHolder: 'Cardul tău',
+  readyToUse: 'Gata de folosit',
+  myCards: 'Cardurile mele',
+  ageChecks: 'Verificarea vârstei',
+  discover: 'Descoperă',
+  lastPours: 'Ultimele turnări',
+  noPours: {
+    title: 'Nicio turnare încă',
+    message: 'Apropie codul sau cardul de cititorul unui robinet ca să torni.',
+  },
+};

@@ -1,3 +1,89 @@
-import { Screen } from '../../components/Screen';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
+import Broom from 'iconsax-react-nativejs/dist/esm/Broom';
+import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export const SessionsScreen = () => <Screen title="Sessions" />;
+import { ActionTile } from '../../components/ActionTile';
+import { PagedList } from '../../components/list/PagedList';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EmptyState } from '../../components/states/EmptyState';
+import { TileGrid } from '../../components/TileGrid';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMembership } from '../../hooks/useMembership';
+import { usePollingInterval } from '../../hooks/usePollingInterval';
+import { createSessionsQuery, type Session, type SessionStatus } from '../../services/sessions';
+import { OpenSessionSheet } from './OpenSessionSheet';
+import { SessionRow } from './SessionRow';
+import { useDaySections } from './useDaySections';
+
+const STATUSES: SessionStatus[] = ['open', 'closed'];
+const POLLING_INTERVAL_MS = 10_000;
+
+export function SessionsScreen() {
+  const { t } = useTranslation('sessions');
+  const navigation = useAppNavigation();
+  const { venue, role } = useMembership();
+  const [status, setStatus] = useState<SessionStatus>('open');
+  const [isOpening, setIsOpening] = useState(false);
+  const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS);
+  const query = useInfiniteQuery({
+    ...createSessionsQuery(venue.id, status),
+    refetchInterval: status === 'open' && pollingInterval,
+  });
+  const daySections = useDaySections((session: Session) => session.openedAt);
+
+  const header = (
+    <>
+      <TileGrid>
+        <ActionTile
+          icon={AddCircle}
+          label={t('opening.action')}
+          write
+          onPress={() => setIsOpening(true)}
+        />
+        <ActionTile
+          icon={Drop}
+          tone="neutral"
+          label={t('unbilled.title')}
+          onPress={() => navigation.navigate('UnbilledPours')}
+        />
+        {role === 'manager' && (
+          <ActionTile
+            icon={Broom}
+            tone="neutral"
+            label={t('service.title')}
+            onPress={() => navigation.navigate('ServicePours')}
+          />
+        )}
+      </TileGrid>
+      <SegmentedControl
+        options={STATUSES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} subtitle={venue.name} scroll={false}>
+      <PagedList
+        query={query}
+        header={header}
+        sections={status === 'closed' ? daySections : undefined}
+        renderItem={(session) => <SessionRow session={session} />}
+        empty={
+          <EmptyState
+            icon={Timer1}
+            title={t(`empty.${status}.title`)}
+            message={t(`empty.${status}.message`)}
+          />
+        }
+      />
+      <OpenSessionSheet visible={isOpening} onClose={() => setIsOpening(false)} />
+    </Screen>
+  );
+}

@@ -1,1 +1,85 @@
-export const sessions = {};
+export const sessions = {
+  title: 'Sessions',
+  tabs: { open: 'Open', closed: 'Closed' },
+  statuses: { open: 'Open', closed: 'Closed' },
+  guest: 'Guest ·· {{last4}}',
+  cardKinds: {
+    virtual: 'Virtual card ·· {{last4}}',
+    physical: 'Card ·· {{last4}}',
+    service: 'Service card ·· {{last4}}',
+  },
+  since: 'Since {{time}}',
+  uncharged: 'Uncharged',
+  empty: {
+    open: {
+      title: 'No open sessions',
+      message: 'A session opens with a card’s first pour, and closes after 30 minutes without one.',
+    },
+    closed: {
+      title: 'No closed sessions yet',
+      message: 'Finished visits appear here with their totals.',
+    },
+  },
+  opening: {
+    action: 'Open a session',
+    message: 'Choose the card. A first pour also opens a session by itself.',
+    search: 'Card number or holder',
+    noCards: 'No active card found',
+    more: 'Keep typing to narrow down the cards.',
+    success: 'Session opened',
+  },
+  detail: {
+    title: 'Session',
+    total: 'Total',
+    opened: 'Opened',
+    closed: 'Closed',
+    lastActivity: 'Last activity',
+    viewCard: 'View card',
+    pours: 'Pours',
+    noPours: 'No pours in this session',
+  },
+  closing: {
+    action: 'Close session',
+    title: 'Close this session?',
+    message:
+      'The card keeps its balance and can still pour; its next pour starts a new session. A pour in progress is still charged.',
+    success: 'Session closed',
+  },
+  pour: {
+    tap: 'Tap {{number}}',
+    volume: 'Volume',
+    price: 'Price per 100 ml',
+    cost: 'Charged',
+    unbilled: 'Unbilled',
+    unbilledVolume: '{{volume}} unbilled',
+    voided: 'Voided',
+  },
+  voiding: {
+    action: 'Void pour',
+    title: 'Void this pour?',
+    message:
+      '{{amount}} goes back to the card, and the pour leaves the session and the drink count. The keg stays as it is. This can’t be undone.',
+    placeholder: 'All foam, wrong beer…',
+    success: 'Pour voided',
+  },
+  unbilled: {
+    title: 'Unbilled pours',
+    explanation:
+      'These taps poured more than the card could be charged for. Open the card to settle it with an adjustment. If one tap keeps appearing, check its valve.',
+    holderChanged: 'Card returned or unlinked since',
+    emptyTitle: 'Every pour was billed in full',
+    emptyMessage: 'Beer that a tap pours beyond its authorisation appears here.',
+  },
+  service: {
+    title: 'Service pours',
+    periods: { 1: 'Today', 7: '7 days', 30: '30 days' },
+    purposes: { tasting: 'Tasting', waste: 'Waste', cleaning: 'Cleaning' },
+    byPerson: 'By person',
+    everyone: 'Show everyone',
+    deletedAccount: 'Deleted account',
+    emptyTitle: 'No service pours in this period',
+    emptyMessage:
+      'Tasting, waste and line cleaning appear here, by the person whose card was used.',
+    cards: 'Service cards',
+  },
+};

@@ -1,1 +1,86 @@
-export const sessions = {};
+export const sessions = {
+  title: 'Sesiuni',
+  tabs: { open: 'Deschise', closed: 'Închise' },
+  statuses: { open: 'Deschisă', closed: 'Închisă' },
+  guest: 'Client ·· {{last4}}',
+  cardKinds: {
+    virtual: 'Card virtual ·· {{last4}}',
+    physical: 'Card ·· {{last4}}',
+    service: 'Card de serviciu ·· {{last4}}',
+  },
+  since: 'De la {{time}}',
+  uncharged: 'Netaxat',
+  empty: {
+    open: {
+      title: 'Nicio sesiune deschisă',
+      message:
+        'O sesiune se deschide la prima turnare a unui card și se închide după 30 de minute fără turnări.',
+    },
+    closed: {
+      title: 'Încă nu există sesiuni închise',
+      message: 'Vizitele încheiate apar aici, cu totalurile lor.',
+    },
+  },
+  opening: {
+    action: 'Deschide o sesiune',
+    message: 'Alege cardul. Sesiunea se deschide și singură, la prima turnare.',
+    search: 'Număr de card sau titular',
+    noCards: 'Niciun card activ găsit',
+    more: 'Continuă să scrii ca să restrângi lista.',
+    success: 'Sesiune deschisă',
+  },
+  detail: {
+    title: 'Sesiune',
+    total: 'Total',
+    opened: 'Deschisă la',
+    closed: 'Închisă la',
+    lastActivity: 'Ultima activitate',
+    viewCard: 'Vezi cardul',
+    pours: 'Turnări',
+    noPours: 'Nicio turnare în această sesiune',
+  },
+  closing: {
+    action: 'Închide sesiunea',
+    title: 'Închizi sesiunea?',
+    message:
+      'Cardul își păstrează soldul și poate turna în continuare; următoarea turnare deschide o sesiune nouă. O turnare în curs se taxează în continuare.',
+    success: 'Sesiune închisă',
+  },
+  pour: {
+    tap: 'Robinetul {{number}}',
+    volume: 'Volum',
+    price: 'Preț la 100 ml',
+    cost: 'Taxat',
+    unbilled: 'Nefacturat',
+    unbilledVolume: '{{volume}} nefacturați',
+    voided: 'Anulată',
+  },
+  voiding: {
+    action: 'Anulează turnarea',
+    title: 'Anulezi turnarea?',
+    message:
+      'Suma de {{amount}} revine pe card, iar turnarea nu mai contează în sesiune și în limita de băuturi. Butoiul rămâne neschimbat. Anularea este definitivă.',
+    placeholder: 'Numai spumă, altă bere…',
+    success: 'Turnare anulată',
+  },
+  unbilled: {
+    title: 'Turnări nefacturate',
+    explanation:
+      'La aceste turnări a curs mai mult decât s-a putut taxa. Deschide cardul ca să regularizezi printr-o ajustare. Dacă un robinet apare des, verifică-i valva.',
+    holderChanged: 'Card returnat sau dezasociat între timp',
+    emptyTitle: 'Toate turnările au fost facturate integral',
+    emptyMessage: 'Aici apare berea care curge peste volumul autorizat.',
+  },
+  service: {
+    title: 'Turnări de serviciu',
+    periods: { 1: 'Astăzi', 7: '7 zile', 30: '30 de zile' },
+    purposes: { tasting: 'Degustare', waste: 'Pierderi', cleaning: 'Curățare' },
+    byPerson: 'Pe persoane',
+    everyone: 'Arată-i pe toți',
+    deletedAccount: 'Cont șters',
+    emptyTitle: 'Nicio turnare de serviciu în această perioadă',
+    emptyMessage:
+      'Degustările, pierderile și curățarea liniilor apar aici, pe numele celui al cărui card a fost folosit.',
+    cards: 'Carduri de serviciu',
+  },
+};

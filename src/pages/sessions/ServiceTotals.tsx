@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/list/ListRow';
+import { RowGroup } from '../../components/list/RowGroup';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StatTile } from '../../components/StatTile';
+import { TileGrid } from '../../components/TileGrid';
+import { useFormat } from '../../hooks/useFormat';
+import type { ServicePourTotals } from '../../services/pours';
+import { PURPOSE_ICONS, PURPOSES } from './servicePurposes';
+
+interface ServiceTotalsProps {
+  people: ServicePourTotals[];
+  selectedUserId: string | undefined;
+  onSelect: (userId: string | undefined) => void;
+}
+
+/** The volume of each purpose, for everyone or for the selected person. */
+export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotalsProps) {
+  const { t } = useTranslation(['sessions', 'common']);
+  const format = useFormat();
+  const shownPeople = people.filter(({ userId }) => userId === (selectedUserId ?? userId));
+  const showEveryone = { label: t('service.everyone'), onPress: () => onSelect(undefined) };
+
+  function describeVolumes(person: ServicePourTotals): string {
+    return PURPOSES.filter((purpose) => person[`${purpose}Ml`] > 0)
+      .map(
+        (purpose) => `${t(`service.purposes.${purpose}`)} ${format.volume(person[`${purpose}Ml`])}`,
+      )
+      .join(' · ');
+  }
+
+  return (
+    <>
+      <TileGrid>
+        {PURPOSES.map((purpose) => (
+          <StatTile
+            key={purpose}
+            icon={PURPOSE_ICONS[purpose]}
+            label={t(`service.purposes.${purpose}`)}
+            value={format.volume(
+              shownPeople.reduce((sum, person) => sum + person[`${purpose}Ml`], 0),
+            )}
+          />
+        ))}
+      </TileGrid>
+      <SectionHeader
+        title={t('service.byPerson')}
+        action={selectedUserId ? showEveryone : undefined}
+      />
+      <RowGroup>
+        {shownPeople.map((person) => (
+          <ListRow
+            key={person.userId}
+            leading={<Avatar name={person.name} size={40} />}
+            title={person.name ?? t('service.deletedAccount')}
+            subtitle={describeVolumes(person)}
+            detail={t('common:pourCount', { count: person.pourCount })}
+            onPress={selectedUserId ? undefined : () => onSelect(person.userId)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useDevice } from '../../device/DeviceContext';
+import { useFeedback } from '../../hooks/useFeedback';
+import { i18n } from '../../i18n/i18n';
+import type { CardTokenStatus } from '../../services/cardTokens';
+
+/** Signals each use or refusal of a code, and refreshes the balances and history after a use. */
+export function useTokenFeedback(
+  usedStatus: CardTokenStatus | undefined,
+  refusedAt: string | undefined,
+) {
+  const queryClient = useQueryClient();
+  const device = useDevice();
+  const { showSuccess } = useFeedback();
+
+  useEffect(() => {
+    if (!usedStatus) return;
+    const { status, venue } = usedStatus;
+    void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.skipInvalidation });
+    if (status === 'scanned') {
+      showSuccess(i18n.t('virtualCard:scanned', { venue: venue?.name }));
+    }
+    if (status === 'cancelled') showSuccess(i18n.t('virtualCard:cancelled'));
+    if (status === 'pouring') device.playHaptic('selection');
+    if (status === 'settled') device.playHaptic('success');
+  }, [usedStatus, queryClient, device, showSuccess]);
+
+  useEffect(() => {
+    if (refusedAt) device.playHaptic('error');
+  }, [refusedAt, device]);
+}

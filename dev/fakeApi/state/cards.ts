@@ -8,7 +8,6 @@ type Transaction = Schemas['TransactionResponse'];
 export interface FakeCard extends Omit<Schemas['CardResponse'], 'venue'> {
   number: string | null;
   tagUid: string | null;
-  batchId: string | null;
   reservedMinor: number;
   servicePurpose: Schemas['ServicePurpose'] | null;
   serviceUserId: string | null;
@@ -41,7 +40,6 @@ export function createCard(values: Partial<FakeCard>): FakeCard {
     number: null,
     numberLast4: values.number?.slice(-4) ?? '4821',
     tagUid: null,
-    batchId: null,
     balanceMinor: 0,
     complimentaryMinor: 0,
     reservedMinor: 0,

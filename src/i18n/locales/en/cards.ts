@@ -165,8 +165,8 @@ export const cards = {
     success: 'Card unlinked',
   },
   release: {
-    row: '{{amount}} reserved',
-    rowHint: 'For a pour in progress · {{amount}} available',
+    row: '{{amount}} reserved at a tap',
+    rowHint: '{{amount}} available',
     title: 'Release the reservation?',
     message:
       'Do this only if the tap poured nothing. If it reports later, the pour is charged only as far as the balance covers it.',
@@ -189,9 +189,10 @@ export const cards = {
     closed: 'Session closed',
   },
   drinks: {
-    left: 'Drinks left: {{left}} of {{limit}}',
+    left: 'Drinks left',
+    ratio: '{{left}} of {{limit}}',
     reached: 'Drink limit reached',
-    extend: 'Extend',
+    extend: 'Extend it after seeing the guest',
     title: 'Extend the drink limit',
     message:
       'Only after you have seen the guest. It applies to all of their cards until the business day ends.',

@@ -18,7 +18,7 @@ export const cards = {
   paymentMethods: {
     cash: 'Numerar',
     bank_card: 'Card bancar',
-    complimentary: 'Din partea casei',
+    complimentary: 'Gratuit',
   },
   purposes: {
     tasting: 'Degustare',
@@ -78,7 +78,7 @@ export const cards = {
     hint: 'Cere un act înainte să toarne alcool',
   },
   load: {
-    action: 'Alimentează',
+    action: 'Alimentare',
     title: 'Alimentează cardul',
     presets: 'Sume rapide',
     paidBy: 'Plătit cu',
@@ -87,7 +87,7 @@ export const cards = {
     success: 'Ai alimentat {{amount}}',
   },
   adjust: {
-    action: 'Ajustează',
+    action: 'Ajustare',
     title: 'Ajustează soldul',
     direction: 'Modificare',
     add: 'Adaugă',
@@ -139,14 +139,14 @@ export const cards = {
     successWithoutRefund: 'Card returnat',
   },
   block: {
-    action: 'Blochează',
+    action: 'Blocare',
     title: 'Blochezi cardul?',
     message: 'Nu va mai putea turna. Soldul rămâne pe card, iar personalul îl poate debloca.',
     confirm: 'Blochează cardul',
     success: 'Cardul a fost blocat',
   },
   unblock: {
-    action: 'Deblochează',
+    action: 'Deblocare',
     title: 'Deblochezi cardul?',
     message: 'Cine îl are va putea turna din nou din sold. Verifică dacă este persoana potrivită.',
     confirm: 'Deblochează cardul',
@@ -168,8 +168,8 @@ export const cards = {
     success: 'Cardul a fost dezasociat',
   },
   release: {
-    row: '{{amount}} rezervat',
-    rowHint: 'Pentru o turnare în curs · {{amount}} disponibil',
+    row: '{{amount}} rezervat la robinet',
+    rowHint: '{{amount}} disponibil',
     title: 'Eliberezi rezervarea?',
     message:
       'Fă asta doar dacă robinetul nu a turnat nimic. Dacă raportează mai târziu, turnarea se taxează doar în limita soldului.',
@@ -192,9 +192,10 @@ export const cards = {
     closed: 'Sesiunea a fost închisă',
   },
   drinks: {
-    left: 'Băuturi rămase: {{left}} din {{limit}}',
+    left: 'Băuturi rămase',
+    ratio: '{{left}} din {{limit}}',
     reached: 'Limita de băuturi a fost atinsă',
-    extend: 'Mărește',
+    extend: 'Mărește-o după ce vezi clientul',
     title: 'Mărește limita de băuturi',
     message:
       'Doar după ce ai văzut clientul. Se aplică tuturor cardurilor sale până la sfârșitul zilei de lucru.',

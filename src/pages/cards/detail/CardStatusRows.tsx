@@ -5,7 +5,6 @@ import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/types';
-import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -24,27 +23,27 @@ function DrinkAllowanceRow({ allowance, onExtend }: DrinkAllowanceRowProps) {
   const { t } = useTranslation('cards');
   const format = useFormat();
   const { leftDrinkCount, limitDrinkCount } = allowance;
-  const isReached = leftDrinkCount === 0;
-  const title = isReached
-    ? t('drinks.reached')
-    : t('drinks.left', { left: format.number(leftDrinkCount, 1), limit: limitDrinkCount });
 
+  if (leftDrinkCount === 0) {
+    return (
+      <ListRow
+        icon={Drop}
+        tone="danger"
+        title={t('drinks.reached')}
+        subtitle={t('drinks.extend')}
+        onPress={onExtend}
+      />
+    );
+  }
   return (
     <ListRow
+      chevron
       icon={Drop}
-      tone={isReached ? 'danger' : 'accent'}
-      title={title}
-      action={
-        <Button
-          write
-          size="small"
-          variant="secondary"
-          label={t('drinks.extend')}
-          onPress={onExtend}
-        />
-      }
+      title={t('drinks.left')}
+      value={t('drinks.ratio', { left: format.number(leftDrinkCount, 1), limit: limitDrinkCount })}
+      onPress={onExtend}
     >
-      {!isReached && <ProgressBar label={title} progress={leftDrinkCount / limitDrinkCount} />}
+      <ProgressBar label={t('drinks.left')} progress={leftDrinkCount / limitDrinkCount} />
     </ListRow>
   );
 }

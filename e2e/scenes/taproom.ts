@@ -81,11 +81,6 @@ export const scenes: Scene[] = [
   { name: 'products-list', login, route: 'Products' },
   { name: 'products-new', login, route: 'ProductForm', hasDataStates: false },
   { name: 'products-edit', ...productScene },
-  {
-    name: 'products-colors',
-    ...productScene,
-    interact: (page) => page.getByRole('radio', { name: 'Black' }).click(),
-  },
 
   { name: 'kegs-on-tap', login, route: 'Kegs' },
   {

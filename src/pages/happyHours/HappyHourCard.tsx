@@ -69,7 +69,8 @@ export function HappyHourCard({ happyHour, onDelete }: HappyHourCardProps) {
             <Text variant="section" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="secondary">{`${startTime}–${endTime} · ${products}`}</Text>
+            <Text variant="label" tabular>{`${startTime}–${endTime}`}</Text>
+            <Text variant="secondary">{products}</Text>
           </View>
         </View>
         <WeekdayStrip weekdays={happyHour.weekdays} />

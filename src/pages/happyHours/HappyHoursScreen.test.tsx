@@ -24,13 +24,13 @@ test('a running happy hour says when it ends', async () => {
 test('a happy hour is saved with its days and chosen products', async () => {
   const { api } = await openHappyHours();
   await fillNewHappyHour();
-  await check('Tuesday');
+  await check('Tue');
   fireEvent.press(screen.getByRole('radio', { name: 'Chosen products' }));
   await check('Someș Pils');
 
   await press('Save');
 
-  expect(await screen.findByText('17:00–19:00 · 1 product')).toBeOnTheScreen();
+  expect(await screen.findByText('1 product')).toBeOnTheScreen();
   expect(api.read(happyHoursStore).at(-1)).toMatchObject({
     discountPercent: 15,
     weekdays: [2],

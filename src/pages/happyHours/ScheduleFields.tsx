@@ -24,7 +24,7 @@ export function ScheduleFields({ form }: { form: HappyHourFormState }) {
         error={getFieldError({ form, name: 'weekdays' })}
         options={WEEKDAYS.map((value) => ({
           value,
-          label: format.datePattern(getWeekdayDate(value), 'EEEE'),
+          label: format.datePattern(getWeekdayDate(value), 'EEE'),
         }))}
         values={form.values.weekdays}
         onChange={(weekdays) => void form.setFieldValue('weekdays', weekdays)}

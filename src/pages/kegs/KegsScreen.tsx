@@ -43,7 +43,10 @@ export function KegsScreen() {
             title={t(`empty.${group}.title`)}
             message={t(`empty.${group}.message`)}
           >
-            {group !== 'finished' && <Button {...addButton} />}
+            {group === 'on_tap' && (
+              <Button label={t('chooseFromStock')} onPress={() => setGroup('in_stock')} />
+            )}
+            {group === 'in_stock' && <Button {...addButton} />}
           </EmptyState>
         }
       />

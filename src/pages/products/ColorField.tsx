@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Field } from '../../components/form/Field';
 import { GlassIcon } from '../../components/GlassIcon';
 import { PressableScale } from '../../components/PressableScale';
-import { Text } from '../../components/Text';
-import { TileGrid } from '../../components/TileGrid';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { BeerColor } from '../../theme/colors';
 import { PRODUCT_COLORS } from './useProductForm';
 
@@ -16,24 +15,27 @@ interface ColorFieldProps {
 
 export function ColorField({ value, onChange }: ColorFieldProps) {
   const { t } = useTranslation('products');
+  const columnWidth = useIsNarrowWindow() ? 'w-1/3' : 'flex-1';
+
   return (
-    <Field label={t('form.color')}>
-      <View role="radiogroup" aria-label={t('form.color')}>
-        <TileGrid columnCount={3}>
-          {PRODUCT_COLORS.map((color) => (
-            <PressableScale
-              key={color}
-              role="radio"
-              aria-label={t(`colors.${color}`)}
-              aria-checked={color === value}
-              onPress={() => onChange(color)}
-              className={`items-center gap-1 rounded-field border-2 py-2 ${color === value ? 'border-accent bg-accent-soft' : 'border-field bg-field'}`}
+    <Field label={`${t('form.color')}: ${t(`colors.${value}`)}`}>
+      <View role="radiogroup" aria-label={t('form.color')} className="-m-0.5 flex-row flex-wrap">
+        {PRODUCT_COLORS.map((color) => (
+          <PressableScale
+            key={color}
+            role="radio"
+            aria-label={t(`colors.${color}`)}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            className={`p-0.5 ${columnWidth}`}
+          >
+            <View
+              className={`h-12 items-center justify-center rounded-field border-2 ${color === value ? 'border-accent bg-accent-soft' : 'border-field bg-field'}`}
             >
               <GlassIcon color={color} size={28} />
-              <Text variant="label">{t(`colors.${color}`)}</Text>
-            </PressableScale>
-          ))}
-        </TileGrid>
+            </View>
+          </PressableScale>
+        ))}
       </View>
     </Field>
   );

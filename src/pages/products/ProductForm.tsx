@@ -39,7 +39,13 @@ export function ProductForm({ product }: { product?: Product }) {
       submitLabel={product ? t('common:actions.save') : t('add')}
     >
       {product?.archived && <RestoreControls product={product} />}
-      <ProductPreview values={form.values} />
+      <Surface>
+        <ProductPreview values={form.values} />
+        <ColorField
+          value={form.values.color}
+          onChange={(color) => void form.setFieldValue('color', color)}
+        />
+      </Surface>
       <Surface>
         <FormTextField form={form} name="name" label={t('form.name')} autoCapitalize="words" />
         <FormTextField
@@ -61,12 +67,6 @@ export function ProductForm({ product }: { product?: Product }) {
           name="alcoholic"
           label={t('form.alcoholic')}
           hint={t('form.alcoholicHint')}
-        />
-      </Surface>
-      <Surface>
-        <ColorField
-          value={form.values.color}
-          onChange={(color) => void form.setFieldValue('color', color)}
         />
       </Surface>
       {product && <ArchiveControls product={product} />}

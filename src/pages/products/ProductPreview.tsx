@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { GlassIcon } from '../../components/GlassIcon';
 import { IconSquare } from '../../components/IconSquare';
-import { Surface } from '../../components/Surface';
 import { Text } from '../../components/Text';
 import { abvRule } from '../../domain/fieldRules';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,7 +16,7 @@ export function ProductPreview({ values }: { values: ProductValues }) {
   const description = [values.style.trim(), abvText].filter(Boolean).join(' · ');
 
   return (
-    <Surface className="flex-row items-center">
+    <View className="flex-row items-center gap-3">
       <IconSquare tone="neutral" size={84}>
         <GlassIcon color={values.color} size={64} />
       </IconSquare>
@@ -25,8 +24,8 @@ export function ProductPreview({ values }: { values: ProductValues }) {
         <Text variant="heading" numberOfLines={2}>
           {values.name.trim() || t('form.createTitle')}
         </Text>
-        <Text variant="secondary">{description || t(`colors.${values.color}`)}</Text>
+        <Text variant="secondary">{description}</Text>
       </View>
-    </Surface>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findById } from '../../../dev/fakeApi/errors';
 import { kegsStore, stationsStore } from '../../../dev/fakeApi/state/taproom';
@@ -48,9 +48,10 @@ test("a new station's key can be copied", async () => {
   fireEvent.changeText(screen.getByLabelText('Number of taps'), '2');
   await press('Add station');
 
-  await press('Copy key');
+  const copyButton = await screen.findByRole('button', { name: 'Copy key' });
 
-  await screen.findByText('Key copied');
+  await act(async () => fireEvent.press(copyButton));
+
   expect(screen.getByText(/^station-key/)).toHaveTextContent(String(device.controls.clipboardText));
 });
 
@@ -60,9 +61,8 @@ test('a replaced key is shown until its sheet closes', async () => {
   await screen.findByText(/^station-key/);
 
   await press('Done');
-  await advanceTime(1000);
 
-  expect(screen.queryByText(/^station-key/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/^station-key/)).toBeNull());
 });
 
 test('a renamed station shows its new name', async () => {

@@ -27,7 +27,7 @@ from halba.stations.schemas import (
 )
 from halba.venues.access import Staff, get_venue_record
 
-API_KEY_BYTE_COUNT = 32
+API_KEY_BYTE_COUNT = 24
 
 STATION_RETIRED = Message(en="This station is retired.", ro="Această stație este retrasă.")
 TOO_MANY_TAPS = Message(
@@ -112,7 +112,8 @@ async def lock_active_station(db: AsyncSession, staff: Staff, station_id: UUID) 
 
 
 def _assign_api_key(station: Station) -> str:
-    api_key = secrets.token_urlsafe(API_KEY_BYTE_COUNT)
+    # Hexadecimal has no look-alike characters, for a key that is typed into a controller.
+    api_key = secrets.token_hex(API_KEY_BYTE_COUNT)
     station.api_key_hash = hash_secret(api_key)
     return api_key
 

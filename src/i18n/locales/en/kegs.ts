@@ -1,6 +1,7 @@
 export const kegs = {
   title: 'Kegs',
   add: 'Add keg',
+  chooseFromStock: 'Choose from stock',
   groups: { on_tap: 'On tap', in_stock: 'In stock', finished: 'Finished' },
   states: { full: 'Full', opened: 'Opened', pouring: 'On tap', low: 'Low', empty: 'Empty' },
   tapNumber: 'Tap {{number}}',

@@ -1,6 +1,7 @@
 export const kegs = {
   title: 'Butoaie',
   add: 'Adaugă butoi',
+  chooseFromStock: 'Alege din stoc',
   groups: { on_tap: 'La robinet', in_stock: 'În stoc', finished: 'Terminate' },
   states: {
     full: 'Plin',
@@ -64,7 +65,7 @@ export const kegs = {
     done: 'Butoi marcat ca gol',
   },
   correction: {
-    action: 'Corectează nivelul',
+    action: 'Corecție de nivel',
     current: 'Nivel înregistrat: {{level}}.',
     remaining: 'Litri rămași',
     reasonPlaceholder: 'Butoi cântărit, scurgere…',

@@ -78,7 +78,7 @@ async def test_retired_station_and_its_taps_are_left_out(bar, factory, get_dashb
 
     dashboard = await get_dashboard()
 
-    assert (dashboard["stations"], dashboard["tapCount"]) == ([], 0)
+    assert (dashboard["stations"], dashboard["kegs"]) == ([], [])
 
 
 async def test_pending_age_checks_are_counted(bar, factory, get_dashboard):
@@ -100,7 +100,7 @@ async def test_tap_is_due_for_cleaning_after_14_days(bar, clock, get_dashboard):
 
     taps = (await get_dashboard())["alerts"]["tapsDueForCleaning"]
 
-    assert taps == [{"stationId": str(bar.station.id), "number": 1}]
+    assert taps == [{"id": str(bar.tap.id), "stationId": str(bar.station.id), "number": 1}]
 
 
 async def test_new_venue_has_completed_no_setup_step(factory):

@@ -17,6 +17,7 @@ class HourlyVolume(Response):
 class KegLevel(Response):
     id: UUID
     product: ProductSummary
+    tap_id: UUID
     tap_number: int
     station_id: UUID
     size_ml: int
@@ -34,6 +35,7 @@ class StationStatus(Response):
 
 
 class TapDueForCleaning(Response):
+    id: UUID
     station_id: UUID
     number: int
 
@@ -81,7 +83,6 @@ class DashboardResponse(Response):
     active_session_count: int
     hourly_volumes: list[HourlyVolume]
     current_hour_index: int
-    tap_count: int
     kegs: list[KegLevel] = Field(description="The kegs on tap, lowest share first.")
     stations: list[StationStatus]
     activity: list[Activity] = Field(description="The day's latest, newest first.")

@@ -51,7 +51,6 @@ async def build_dashboard(db: AsyncSession, venue: Venue) -> DashboardResponse:
         active_session_count=session_count,
         hourly_volumes=hourly_volumes,
         current_hour_index=sum(hour.starts_at <= now for hour in hourly_volumes[1:]),
-        tap_count=len(taps),
         kegs=kegs,
         stations=stations,
         activity=await fetch_activity(db, today),

@@ -2,8 +2,9 @@
 
 from collections import Counter
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
 
 from halba.models.card import Card
 from halba.models.ledger import CardTransaction, TransactionType
@@ -25,13 +26,24 @@ def get_revenue(amounts_by_type: Counter[TransactionType]) -> int:
 
 
 async def get_closing_liability(db: AsyncSession, period: Period) -> int:
-    """Work back from the current balances, which reads no ledger row up to the period's end."""
-    balances = select(func.coalesce(func.sum(Card.balance_minor), 0)).where(
-        Card.venue_id == period.venue_id
+    """Sum the ledger from its nearer end, so that a recent day reads only the rows after it."""
+    of_venue = CardTransaction.venue_id == period.venue_id
+    business_date = CardTransaction.business_date
+    bounds = select(func.min(business_date), func.max(business_date)).where(of_venue)
+    earliest_date, latest_date = (await db.execute(bounds)).one()
+    if earliest_date is None:
+        return 0
+    if period.last_date - earliest_date < latest_date - period.last_date:
+        return await _sum_column(
+            db, CardTransaction.amount_minor, of_venue & (business_date <= period.last_date)
+        )
+    balances_minor = await _sum_column(db, Card.balance_minor, Card.venue_id == period.venue_id)
+    return balances_minor - await _sum_column(
+        db, CardTransaction.amount_minor, of_venue & (business_date > period.last_date)
     )
-    later_amounts = select(func.coalesce(func.sum(CardTransaction.amount_minor), 0)).where(
-        CardTransaction.venue_id == period.venue_id,
-        CardTransaction.business_date > period.last_date,
-    )
-    result = await db.execute(select(balances.scalar_subquery() - later_amounts.scalar_subquery()))
-    return int(result.scalar_one())
+
+
+async def _sum_column(
+    db: AsyncSession, column: QueryableAttribute[int], condition: ColumnElement[bool]
+) -> int:
+    return int(await db.scalar(select(func.sum(column)).where(condition)) or 0)

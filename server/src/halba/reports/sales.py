@@ -6,7 +6,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, union_all
+from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.models.ledger import CardTransaction, TransactionType
@@ -45,7 +45,7 @@ async def fetch_sales_rows(db: AsyncSession, period: Period) -> list[SalesRow]:
         .where(period.build_contains_transaction(), CardTransaction.type == TransactionType.VOID)
         .group_by(CardTransaction.business_date, Pour.product_id)
     )
-    return [SalesRow(*row) for row in await db.execute(union_all(pours, voids))]
+    return [SalesRow(*row) for statement in (pours, voids) for row in await db.execute(statement)]
 
 
 async def group_by_product(db: AsyncSession, rows: Sequence[SalesRow]) -> list[ProductTotals]:

@@ -1,0 +1,4 @@
+/** `05:00` for the hour 5. */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}

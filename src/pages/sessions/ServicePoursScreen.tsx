@@ -24,7 +24,11 @@ import { PURPOSE_ICONS } from './servicePurposes';
 import { ServiceTotals } from './ServiceTotals';
 import { useDaySections } from './useDaySections';
 
-const DAY_COUNTS = [1, 7, 30] as const;
+const PERIODS = [
+  ['today', 1],
+  ['week', 7],
+  ['month', 30],
+] as const;
 
 export function ServicePoursScreen() {
   const { t } = useTranslation('sessions');
@@ -43,7 +47,7 @@ export function ServicePoursScreen() {
   const header = (
     <>
       <SegmentedControl
-        options={DAY_COUNTS.map((value) => ({ value, label: t(`service.periods.${value}`) }))}
+        options={PERIODS.map(([name, value]) => ({ value, label: t(`service.periods.${name}`) }))}
         value={dayCount}
         onChange={(value) => setFilter({ dayCount: value })}
       />

@@ -72,7 +72,7 @@ export const sessions = {
   },
   service: {
     title: 'Service pours',
-    periods: { 1: 'Today', 7: '7 days', 30: '30 days' },
+    periods: { today: 'Today', week: '7 days', month: '30 days' },
     purposes: { tasting: 'Tasting', waste: 'Waste', cleaning: 'Cleaning' },
     byPerson: 'By person',
     everyone: 'Show everyone',

@@ -73,7 +73,7 @@ export const sessions = {
   },
   service: {
     title: 'Turnări de serviciu',
-    periods: { 1: 'Astăzi', 7: '7 zile', 30: '30 de zile' },
+    periods: { today: 'Astăzi', week: '7 zile', month: '30 de zile' },
     purposes: { tasting: 'Degustare', waste: 'Pierderi', cleaning: 'Curățare' },
     byPerson: 'Pe persoane',
     everyone: 'Arată-i pe toți',

@@ -1,5 +1,7 @@
 """A local OpenID Connect issuer that stands in for Google and Apple. It signs in any address."""
 
+import base64
+import hashlib
 import html
 import json
 import secrets
@@ -8,7 +10,6 @@ from dataclasses import dataclass
 from typing import Annotated, Literal
 from urllib.parse import urlencode
 
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi import FastAPI, Form, Query
 from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse, Response
 from joserfc import jwt
@@ -83,7 +84,7 @@ class OidcIssuer:
     def exchange_code(self, request: TokenRequest) -> dict[str, str] | None:
         self.client_secrets.append(request.client_secret)
         grant = self.grants.pop(request.code, None)
-        challenge = request.code_verifier and create_s256_code_challenge(request.code_verifier)
+        challenge = request.code_verifier and _compute_code_challenge(request.code_verifier)
         if (
             grant is None
             or grant.request.client_id != request.client_id
@@ -169,3 +170,8 @@ def _build_authorization_response(request: AuthorizationRequest, **result: str) 
     # The browser preview cannot follow the server's redirect to the app's URL scheme.
     message = json.dumps(parameters).replace("<", "\\u003c")
     return HTMLResponse(f"<script>window.opener.postMessage({message}, '*')</script>")
+
+
+def _compute_code_challenge(code_verifier: str) -> str:
+    digest = hashlib.sha256(code_verifier.encode()).digest()
+    return base64.urlsafe_b64encode(digest).rstrip(b"=").decode()

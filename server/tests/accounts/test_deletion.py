@@ -47,8 +47,9 @@ def find_tables(factory):
 
 @pytest.fixture
 async def document_path(bar, factory, settings):
+    other_venue = await factory.create_venue()
     verification = await factory.save(
-        AgeVerification(venue_id=bar.venue.id, user_id=bar.customer.id)
+        AgeVerification(venue_id=other_venue.id, user_id=bar.customer.id)
     )
     await store_document(settings, verification, b"jpeg")
     return get_document_path(settings, verification.id)

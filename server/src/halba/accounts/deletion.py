@@ -84,10 +84,10 @@ async def _remove_references(db: AsyncSession, user: User) -> None:
     """Clear each optional reference to `user` in any table, and delete rows that require one."""
     await db.flush()
     columns = [
-        column
+        foreign_key.parent
         for table in Base.metadata.tables.values()
-        for column in table.columns
-        if column.references(User.__table__.c.id)
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table is User.__table__
     ]
     for column in columns:
         if column.nullable:

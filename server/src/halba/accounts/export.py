@@ -127,6 +127,9 @@ def _select_staff_records(user: User) -> dict[str, Statement]:
         "staff_age_verifications": _select_with_venue(
             AgeVerification, AgeVerification.verified_at
         ).where(AgeVerification.verified_by == user.id),
+        "staff_age_revocations": _select_with_venue(
+            AgeVerification, AgeVerification.revoked_at
+        ).where(AgeVerification.revoked_by == user.id),
         "staff_audit_entries": _select_with_venue(
             AuditEntry, AuditEntry.action, AuditEntry.at
         ).where(AuditEntry.by_user_id == user.id),

@@ -62,6 +62,7 @@ class AccountExport(Response):
     audit_entries: ExportRecords
     staff_transactions: ExportRecords
     staff_age_verifications: ExportRecords
+    staff_age_revocations: ExportRecords
     staff_audit_entries: ExportRecords
     staff_keg_corrections: ExportRecords
     staff_service_cards: ExportRecords

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { LANGUAGE_NAMES } from '../../src/i18n/languageNames';
 import { en } from '../../src/i18n/locales/en';
 import { ro } from '../../src/i18n/locales/ro';
 import { createUniqueEmail, createUser, readLatestEmail } from '../support/api';
@@ -18,7 +19,7 @@ async function findEnglishLabels(page: Page) {
     ...document.body.innerText.split('\n'),
     ...[...document.querySelectorAll('[aria-label]')].map((element) => element.ariaLabel),
   ]);
-  const romanianTexts = new Set(listTexts(ro));
+  const romanianTexts = new Set(listTexts([ro, LANGUAGE_NAMES]));
   return listTexts(en).filter((text) => !romanianTexts.has(text) && labels.includes(text));
 }
 

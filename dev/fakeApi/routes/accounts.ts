@@ -18,6 +18,7 @@ const EMPTY_EXPORT_SECTIONS = {
   auditEntries: [],
   staffTransactions: [],
   staffAgeVerifications: [],
+  staffAgeRevocations: [],
   staffAuditEntries: [],
   staffKegCorrections: [],
   staffServiceCards: [],

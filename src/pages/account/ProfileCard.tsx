@@ -21,13 +21,13 @@ export function ProfileCard() {
       <View accessible className="items-center gap-0.5 py-1">
         <Avatar name={displayName} size={76} />
         <Text variant="heading" className="pt-2 text-center">
-          {displayName || t('name.add')}
+          {displayName || t('name.missing')}
         </Text>
         <Text color="textSecondary" className="max-w-full text-center">
           {email}
         </Text>
         <Text variant="label" color="accentText" className="pt-1.5 text-center">
-          {t('memberSince', { month: format.datePattern(createdAt, 'LLLL yyyy') })}
+          {format.datePattern(createdAt, t('memberSincePattern'))}
         </Text>
       </View>
       <View className="absolute right-3 top-3">

@@ -2,14 +2,14 @@ import Cards from 'iconsax-react-nativejs/dist/esm/Cards';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../api/types';
 import { ListRow } from '../../components/list/ListRow';
 import { RowGroup } from '../../components/list/RowGroup';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormat } from '../../hooks/useFormat';
+import type { MyCard } from '../../services/wallet';
 
-export function RemainingBalances({ cards }: { cards: Schemas['CardResponse'][] }) {
+export function RemainingBalances({ cards }: { cards: MyCard[] }) {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
   const format = useFormat();
   if (cards.length === 0)

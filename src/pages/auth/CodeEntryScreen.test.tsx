@@ -63,12 +63,12 @@ test('after an outage the same code is submitted with one press', async () => {
 
 test('a new code can be requested every 30 seconds', async () => {
   const { api } = await renderCodeEntry();
-  expect(screen.getByRole('button', { name: 'New code in 30 s' })).toBeDisabled();
+  expect(screen.queryByText('Send a new code')).toBeNull();
   await advanceTime(30_000);
 
   fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
-  expect(await screen.findByRole('button', { name: 'New code in 30 s' })).toBeDisabled();
+  expect(await screen.findByText('New code in 30 s')).toBeOnTheScreen();
   expect(api.getRequests('post', '/auth/email/request')).toHaveLength(1);
 });
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { requestEmailCode } from '../../services/auth';
 
@@ -30,12 +31,18 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
     onSent();
   }
 
+  if (isWaiting) {
+    return (
+      <Text color="textSecondary" tabular className="py-4 text-center">
+        {t('code.resendIn', { seconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       write
       variant="text"
-      label={isWaiting ? t('code.resendIn', { seconds }) : t('code.resend')}
-      disabled={isWaiting}
+      label={t('code.resend')}
       onPress={() => resendCode().catch(showError)}
     />
   );

@@ -1,12 +1,15 @@
 export const account = {
   title: 'Account',
-  memberSince: 'With Halba since {{month}}',
+  /** A date-fns pattern. */
+  memberSincePattern: "'With Halba since' LLLL yyyy",
   myCards: 'My cards',
+  myCardsDescription: 'Balances and transactions',
   ageChecks: 'Age checks',
+  ageChecksDescription: 'Your status at each venue',
   name: {
     title: 'Your name',
     label: 'Name',
-    add: 'Add your name',
+    missing: 'No name yet',
     edit: 'Edit name',
     hint: 'Staff see it when they scan your card.',
   },
@@ -23,13 +26,14 @@ export const account = {
   },
   settings: {
     title: 'Settings',
+    description: 'Language, appearance, your data',
     language: 'Language',
     deviceLanguage: 'Device default',
     appearance: 'Appearance',
     appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
     yourData: 'Your data',
     export: 'Export my data',
-    exportDescription: 'A file with everything we store about you',
+    exportDescription: 'Everything we store, in one file',
     signOutTitle: 'Sign out?',
     signOutMessage:
       'Your cards and balances stay in your account. Sign in again to show your code.',
@@ -65,8 +69,8 @@ export const account = {
       },
       signIn: {
         title: 'Signing in',
-        text: 'When each of your devices signed in. To stop misuse, we also count attempts for up to a day, under a hash of your email and IP address.',
-        retention: 'Until sign-out, or 90 days unused',
+        text: 'When each of your devices signed in. A device is signed out after 90 days without use. To stop misuse, we count attempts by email and IP address, in coded form, for up to a day.',
+        retention: 'Until sign-out',
       },
       phone: {
         title: 'On this phone',

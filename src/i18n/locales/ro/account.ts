@@ -1,12 +1,14 @@
 export const account = {
   title: 'Cont',
-  memberSince: 'Cu Halba din {{month}}',
+  memberSincePattern: "'Cu Halba din' LLLL yyyy",
   myCards: 'Cardurile mele',
+  myCardsDescription: 'Solduri și tranzacții',
   ageChecks: 'Verificarea vârstei',
+  ageChecksDescription: 'Situația ta în fiecare local',
   name: {
     title: 'Numele tău',
     label: 'Nume',
-    add: 'Adaugă-ți numele',
+    missing: 'Încă fără nume',
     edit: 'Schimbă numele',
     hint: 'Personalul îl vede când îți scanează cardul.',
   },
@@ -24,13 +26,14 @@ export const account = {
   },
   settings: {
     title: 'Setări',
+    description: 'Limbă, aspect, datele tale',
     language: 'Limbă',
     deviceLanguage: 'Limba telefonului',
     appearance: 'Aspect',
     appearances: { system: 'Automat', light: 'Luminos', dark: 'Întunecat' },
     yourData: 'Datele tale',
     export: 'Exportă datele mele',
-    exportDescription: 'Un fișier cu tot ce păstrăm despre tine',
+    exportDescription: 'Tot ce păstrăm, într-un singur fișier',
     signOutTitle: 'Te deconectezi?',
     signOutMessage:
       'Cardurile și soldurile rămân în contul tău. Autentifică-te din nou ca să-ți arăți codul.',
@@ -66,8 +69,8 @@ export const account = {
       },
       signIn: {
         title: 'Autentificare',
-        text: 'Când s-a autentificat fiecare dispozitiv al tău. Ca să prevenim abuzurile, numărăm și încercările, cel mult o zi, după o amprentă a adresei de e-mail și a adresei IP.',
-        retention: 'Până la deconectare sau 90 de zile de inactivitate',
+        text: 'Când s-a autentificat fiecare dispozitiv al tău. Îl deconectăm după 90 de zile de nefolosire. Ca să prevenim abuzurile, numărăm încercările după e-mail și adresa IP, în formă codificată, timp de cel mult o zi.',
+        retention: 'Până la deconectare',
       },
       phone: {
         title: 'Pe acest telefon',

@@ -92,7 +92,7 @@ export const discoveryRoutes = [
       .filter((venue) => venue.hasTaps === (query.hasTaps ?? venue.hasTaps))
       .filter((venue) => venue.hasDigitalMenu === (query.hasDigitalMenu ?? venue.hasDigitalMenu))
       .sort(
-        (a, b) => (a.distanceMetres ?? 0) - (b.distanceMetres ?? 0) || a.name.localeCompare(b.name),
+        (a, b) => (a.distanceMetres ?? 0) - (b.distanceMetres ?? 0) || a.city.localeCompare(b.city),
       );
     return createPage(venues, query);
   }),

@@ -77,6 +77,20 @@ async def test_product_on_two_taps_is_listed_once(bar, factory):
     assert item["tapNumbers"] == [1, 7]
 
 
+async def test_menu_is_paged_in_tap_order(bar, factory):
+    for name, tap_number in [("Ale", 10), ("Bock", 2)]:
+        product = await factory.create_product(bar.venue, name=name)
+        await factory.create_keg(product, await factory.create_tap(bar.station, tap_number))
+    path = f"/venues/{bar.venue.id}/menu"
+
+    first_page = (await bar.customer_client.get(path, params={"limit": 2})).json()
+    params = {"cursor": first_page["nextCursor"]}
+    second_page = (await bar.customer_client.get(path, params=params)).json()
+
+    items = first_page["items"] + second_page["items"]
+    assert [item["name"] for item in items] == ["Someș Pils", "Bock", "Ale"]
+
+
 async def test_menu_omits_a_disabled_tap(bar, factory):
     await factory.update(bar.tap, enabled=False)
 

@@ -53,7 +53,7 @@ export function DiscoverScreen() {
   return (
     <Screen
       title={t('title')}
-      subtitle={isLocating ? t('order.locating') : t(position ? 'order.distance' : 'order.name')}
+      subtitle={isLocating ? t('order.locating') : t(position ? 'order.distance' : 'order.city')}
       right={
         !isSearchVisible && (
           <IconButton

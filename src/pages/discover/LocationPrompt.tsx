@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { IconSquare } from '../../components/IconSquare';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 interface LocationPromptProps {
   isDenied: boolean;
@@ -16,10 +17,11 @@ interface LocationPromptProps {
 export function LocationPrompt({ isDenied, onRetry }: LocationPromptProps) {
   const { t } = useTranslation(['discover', 'common']);
   const device = useDevice();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card bg-surface px-3.5 py-3">
-      <View className="grow basis-40 flex-row items-center gap-3">
-        <IconSquare icon={LocationSlash} tone="warning" />
+      <View className="grow basis-24 flex-row items-center gap-3">
+        {!isNarrow && <IconSquare icon={LocationSlash} tone="warning" />}
         <Text variant="label" className="flex-1">
           {t(isDenied ? 'location.denied' : 'location.unavailable')}
         </Text>

@@ -8,16 +8,18 @@ import type { MyCard } from '../../services/wallet';
 
 interface CardTileProps {
   card: Pick<MyCard, 'venue' | 'kind' | 'status' | 'numberLast4' | 'balanceMinor'>;
+  /** Pass `false` when the screen's title already names the venue. */
+  showVenue?: boolean;
   onPress?: () => void;
 }
 
-export function CardTile({ card, onPress }: CardTileProps) {
+export function CardTile({ card, showVenue = true, onPress }: CardTileProps) {
   const { t } = useTranslation(['wallet', 'cards']);
   const format = useFormat();
   return (
     <WalletTile
       variant={card.kind === 'virtual' ? 'amber' : 'dark'}
-      title={card.venue.name}
+      title={showVenue ? card.venue.name : undefined}
       accessory={
         card.status === 'blocked' && <Badge tone="danger" icon={Lock} label={t('blocked')} />
       }

@@ -57,7 +57,7 @@ export function MyCardScreen() {
         header={
           <>
             <OfflineBanner query={transactionsQuery.data ? transactionsQuery : cardQuery} />
-            <CardTile card={card} />
+            <CardTile card={card} showVenue={false} />
             {card.status === 'blocked' && (
               <Notice icon={Lock} message={t('blockedNotice', { venue: venue.name })} />
             )}

@@ -16,6 +16,7 @@ from halba.models.venue import Venue
 
 
 async def list_menu(db: AsyncSession, venue: Venue, page: PageRequest) -> Page[MenuItem]:
+    """List the products in the order of their taps."""
     if not venue.has_digital_menu:
         return Page(items=[], next_cursor=None)
     happy_hours = await fetch_happy_hours(db, venue.id)
@@ -29,15 +30,22 @@ async def list_menu(db: AsyncSession, venue: Venue, page: PageRequest) -> Page[M
             happy_hour=HappyHourPrice.from_record(price) if price.ends_at else None,
         )
 
-    return await fetch_page(
-        db,
-        select(Product, func.array_agg(Tap.number))
-        .join(Keg, Keg.product_id == Product.id)
+    live_products = (
+        select(
+            Keg.product_id,
+            func.array_agg(Tap.number).label("tap_numbers"),
+            func.min(Tap.number).label("first_tap_number"),
+        )
         .join(Tap, Tap.id == Keg.tap_id)
         .where(Keg.venue_id == venue.id, Keg.status == KegStatus.IN_USE, Tap.enabled)
-        .group_by(Product.id),
+        .group_by(Keg.product_id)
+        .subquery()
+    )
+    return await fetch_page(
+        db,
+        select(Product, live_products.c.tap_numbers).join_from(Product, live_products),
         page,
-        sort_keys=[Product.name, Product.id],
+        sort_keys=[live_products.c.first_tap_number, Product.id],
         build_item=build_item,
         descending=False,
     )

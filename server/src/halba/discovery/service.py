@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from halba.age_verifications.current import find_user_verification
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
-from halba.core.pagination import Page, PageRequest, fetch_page
+from halba.core.pagination import Page, PageRequest, SortKey, fetch_page
 from halba.core.text import build_search_key
 from halba.discovery.distance import Position, build_distance_metres
 from halba.discovery.schemas import VenueDetail, VenueListItem
@@ -38,7 +38,7 @@ class VenueFilter:
 async def list_venues(
     db: AsyncSession, filters: VenueFilter, position: Position | None, page: PageRequest
 ) -> Page[VenueListItem]:
-    """List open venues by distance from `position`, or without one by name."""
+    """List open venues by distance from `position`, or without one by city and name."""
     statement = _select_open_venues(position)
     if filters.city:
         statement = statement.where(_build_matches_city(filters.city))
@@ -46,11 +46,14 @@ async def list_venues(
         statement = statement.where(_TAP_COUNT > 0 if filters.has_taps else _TAP_COUNT == 0)
     if filters.has_digital_menu is not None:
         statement = statement.where(Venue.has_digital_menu == filters.has_digital_menu)
+    order: list[SortKey] = (
+        [build_distance_metres(position)] if position else [Venue.city_search_key, Venue.name]
+    )
     venues = await fetch_page(
         db,
         statement,
         page,
-        sort_keys=[build_distance_metres(position) if position else Venue.name, Venue.id],
+        sort_keys=[*order, Venue.id],
         build_item=_build_list_item,
         descending=False,
     )

@@ -3,7 +3,7 @@ export const discover = {
   order: {
     locating: 'Finding your location…',
     distance: 'Nearest venues first',
-    name: 'Venues from A to Z',
+    city: 'Venues by city',
   },
   searchCity: 'Search by city',
   hasTaps: 'Has taps',
@@ -13,7 +13,7 @@ export const discover = {
   tapCount_other: '{{count}} taps',
   showOnMap: 'Show {{venue}} on the map',
   location: {
-    denied: 'Allow location to see the nearest venues first.',
+    denied: "Allow location to see what's nearby.",
     unavailable: "We couldn't find your location.",
   },
   empty: {

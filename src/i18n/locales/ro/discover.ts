@@ -3,7 +3,7 @@ export const discover = {
   order: {
     locating: 'Îți căutăm locația…',
     distance: 'Cele mai apropiate localuri',
-    name: 'Localuri de la A la Z',
+    city: 'Localuri după oraș',
   },
   searchCity: 'Caută după oraș',
   hasTaps: 'Cu robinete',
@@ -14,7 +14,7 @@ export const discover = {
   tapCount_other: '{{count}} de robinete',
   showOnMap: 'Arată {{venue}} pe hartă',
   location: {
-    denied: 'Permite accesul la locație ca să vezi localurile din apropiere.',
+    denied: 'Permite locația ca să vezi ce e aproape.',
     unavailable: 'Nu ți-am putut găsi locația.',
   },
   empty: {
@@ -29,7 +29,7 @@ export const discover = {
   drinks: {
     title: 'Băuturi rămase azi',
     value: '{{left}} din {{limit}}',
-    hint: 'Cele fără alcool nu se pun',
+    hint: 'Fără alcool: nelimitat',
     reached: 'Poți turna în continuare fără alcool',
     limit: 'Limita zilnică de băuturi',
   },
@@ -50,9 +50,9 @@ export const discover = {
   menu: {
     title: 'Acum la robinet',
     priceUnit: 'Preț pe 100 ml',
-    taps_one: 'Robinetul {{numbers}}',
-    taps_few: 'Robinetele {{numbers}}',
-    taps_other: 'Robinetele {{numbers}}',
+    taps_one: 'Robinet {{numbers}}',
+    taps_few: 'Robinete {{numbers}}',
+    taps_other: 'Robinete {{numbers}}',
     happyHour: '−{{percent}}% până la {{time}}',
     regularPrice: 'Preț obișnuit {{amount}}',
     empty: { title: 'Nimic la robinet acum', message: 'Revino mai târziu sau întreabă la bar.' },

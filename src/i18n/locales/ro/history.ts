@@ -10,7 +10,7 @@ export const history = {
     message: 'Tot ce torni apare aici, cu volumul și costul.',
     action: 'Găsește un local',
   },
-  tap: 'Robinetul {{number}}',
+  tap: 'Robinet {{number}}',
   voided: 'Anulată',
   session: {
     title: 'Sesiune',

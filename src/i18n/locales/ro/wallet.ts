@@ -23,7 +23,7 @@ export const wallet = {
   },
   link: {
     action: 'Asociază un card',
-    subtitle: 'Adaugă cardul unui local în contul tău',
+    subtitle: 'Adaugă în cont cardul unui local',
     hint: 'Îndreaptă camera spre codul QR de pe card',
     confirmTitle: 'Asociezi acest card?',
     confirmMessage: 'Îi vei vedea aici soldul și turnările și îl vei putea bloca dacă îl pierzi.',

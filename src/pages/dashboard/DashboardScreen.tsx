@@ -38,10 +38,12 @@ const DashboardContent = memo(function DashboardContent({ dashboard }: { dashboa
     <>
       <SetupChecklist setup={dashboard.setup} />
       <DayTotals dashboard={dashboard} />
-      <HourlyChart
-        hourlyVolumes={dashboard.hourlyVolumes}
-        currentHourIndex={dashboard.currentHourIndex}
-      />
+      {!dashboard.setup && (
+        <HourlyChart
+          hourlyVolumes={dashboard.hourlyVolumes}
+          currentHourIndex={dashboard.currentHourIndex}
+        />
+      )}
       <AlertList alerts={dashboard.alerts} />
       <KegLevels kegs={dashboard.kegs} />
       <StationList stations={dashboard.stations} />

@@ -1,11 +1,11 @@
 import Broom from 'iconsax-react-nativejs/dist/esm/Broom';
-import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
 import MoneyRemove from 'iconsax-react-nativejs/dist/esm/MoneyRemove';
 import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
 import Wifi from 'iconsax-react-nativejs/dist/esm/Wifi';
 import { useTranslation } from 'react-i18next';
 
 import type { IconComponent } from '../../components/Icon';
+import { KegGlyph } from '../../components/keg/KegGlyph';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import type { Dashboard } from '../../services/dashboard';
@@ -52,7 +52,7 @@ export function useAlertItems(alerts: Dashboard['alerts']): AlertItem[] {
   }
 
   function listKegItems(): AlertItem[] {
-    const style = { icon: Drop, tone: 'danger', isManagerOnly: true } as const;
+    const style = { icon: KegGlyph, tone: 'danger', isManagerOnly: true } as const;
     if (lowKegs.length > MAX_SEPARATE_COUNT) {
       const title = t('alerts.kegsLow', { count: lowKegs.length });
       const subtitle = lowKegs.map(({ product }) => product.name).join(', ');

@@ -1,4 +1,3 @@
-import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import CardTick from 'iconsax-react-nativejs/dist/esm/CardTick';
 import Chart2 from 'iconsax-react-nativejs/dist/esm/Chart2';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
@@ -12,6 +11,7 @@ import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import Wifi from 'iconsax-react-nativejs/dist/esm/Wifi';
 
 import type { Membership } from '../../api/types';
+import { KegGlyph } from '../../components/keg/KegGlyph';
 import type { Dashboard } from '../../services/dashboard';
 
 const GROUPS = [
@@ -26,7 +26,7 @@ const GROUPS = [
   {
     name: 'taproom',
     destinations: [
-      { routeName: 'Kegs', icon: Box },
+      { routeName: 'Kegs', icon: KegGlyph },
       { routeName: 'Products', icon: Tag },
       { routeName: 'Stations', icon: Wifi },
     ],

@@ -23,6 +23,7 @@ test.each([
 
 test.each<[string, AuditChange]>([
   ['Level: 21 L → 800 ml', { field: 'remainingMl', oldValue: 21_000, newValue: 800 }],
+  ['Keg: Toamna', { field: 'keg', oldValue: 'Toamna', newValue: 'Toamna' }],
   ['Drink limit: none → 4', { field: 'drinkLimit', oldValue: null, newValue: 4 }],
   ['Digital menu: yes → no', { field: 'hasDigitalMenu', oldValue: true, newValue: false }],
   ['Days: Fri → Mon, Sun', { field: 'weekdays', oldValue: [5], newValue: [1, 7] }],

@@ -13,7 +13,7 @@ import { useDevice } from '../../device/DeviceContext';
 import type { DateRange } from '../../domain/dateRange';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
-import { getLanguage } from '../../i18n/i18n';
+import { getLanguage, type Language } from '../../i18n/i18n';
 import { createTransactionsSource } from '../../services/reports';
 
 interface ExportSheetProps {
@@ -29,7 +29,8 @@ export function ExportSheet({ visible, onClose, range }: ExportSheetProps) {
   const format = useFormat();
   const { files } = useDevice();
   const { venue } = useMembership();
-  const [locale, setLocale] = useState(getLanguage);
+  const [chosenLocale, setChosenLocale] = useState<Language>();
+  const locale = chosenLocale ?? getLanguage();
   const share = useMutation({
     mutationFn: async () =>
       files.shareDownload({
@@ -66,7 +67,7 @@ export function ExportSheet({ visible, onClose, range }: ExportSheetProps) {
             description: t(`export.formats.${value}.description`),
           }))}
           value={locale}
-          onSelect={setLocale}
+          onSelect={setChosenLocale}
         />
       </RowGroup>
       {share.isError && (

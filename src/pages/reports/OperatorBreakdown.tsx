@@ -7,6 +7,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { RowGroup } from '../../components/list/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/sheets/Sheet';
+import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { OperatorTotals, PaymentMethodTotals } from '../../services/reports';
 import { PaymentMethodRows } from './PaymentMethodRows';
@@ -33,11 +34,14 @@ export function OperatorBreakdown({ operators }: { operators: OperatorTotals[] }
               key={operator.userId}
               leading={<Avatar name={getName(operator)} size={40} />}
               title={getName(operator)}
-              subtitle={t('operators.cash', { amount: format.amount(cashMinor) })}
               value={format.amount(cashMinor + getNetMinor(operator, 'bank_card'))}
               chevron
               onPress={() => setSelected(operator)}
-            />
+            >
+              <Text variant="secondary" className="-mt-1.5">
+                {t('operators.cash', { amount: format.amount(cashMinor) })}
+              </Text>
+            </ListRow>
           );
         })}
       </RowGroup>

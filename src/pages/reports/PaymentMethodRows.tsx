@@ -4,6 +4,7 @@ import Moneys from 'iconsax-react-nativejs/dist/esm/Moneys';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/list/ListRow';
+import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { PaymentMethodTotals } from '../../services/reports';
 
@@ -23,15 +24,16 @@ export function PaymentMethodRows({ totals }: { totals: PaymentMethodTotals[] })
       key={paymentMethod}
       {...ICONS[paymentMethod]}
       title={t(`cards:paymentMethods.${paymentMethod}`)}
-      subtitle={
-        paymentMethod === 'complimentary'
+      value={format.amount(netMinor)}
+    >
+      <Text variant="secondary" className="-mt-1.5">
+        {paymentMethod === 'complimentary'
           ? t('till.noMoney')
           : t('till.movements', {
               loads: format.amount(loadsMinor),
               refunds: format.amount(refundsMinor),
-            })
-      }
-      value={format.amount(netMinor)}
-    />
+            })}
+      </Text>
+    </ListRow>
   ));
 }

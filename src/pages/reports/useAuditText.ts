@@ -63,7 +63,9 @@ export function useAuditText() {
   }
 
   function describeChange({ action }: AuditEntry, { field, oldValue, newValue }: AuditChange) {
-    return t(CREATING_ACTIONS.includes(action) ? 'audit.initialValue' : 'audit.change', {
+    // A keg that replaces one of the same product has equal values.
+    const hasOneValue = CREATING_ACTIONS.includes(action) || oldValue === newValue;
+    return t(hasOneValue ? 'audit.initialValue' : 'audit.change', {
       field: t(`audit.fields.${field as FieldName}`, { defaultValue: field }),
       oldValue: describeValue(field, oldValue),
       newValue: describeValue(field, newValue),

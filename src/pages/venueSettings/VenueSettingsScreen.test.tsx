@@ -21,8 +21,8 @@ async function pressButton(name: string | RegExp) {
   await advanceTime(500);
 }
 
-async function setDrinkLimitSwitch(isOn: boolean) {
-  fireEvent(screen.getByLabelText('Limit drinks'), 'valueChange', isOn);
+async function toggleDrinkLimit() {
+  fireEvent.press(screen.getByRole('switch', { name: 'Limit drinks' }));
   await advanceTime(1);
 }
 
@@ -61,7 +61,7 @@ test('a value out of range is shown at its field and not sent', async () => {
 test('switching the drink limit on sends its count', async () => {
   const { api } = await renderSettings();
 
-  await setDrinkLimitSwitch(true);
+  await toggleDrinkLimit();
   await typeText('Drinks per guest', '4');
 
   expect(await saveSettings(api)).toEqual([{ drinkLimit: 4 }]);
@@ -73,7 +73,7 @@ test.each(['', '0', 'x'])('switching the drink limit off ignores the count "%s"'
   await renderSettings({ api });
 
   await typeText('Drinks per guest', text);
-  await setDrinkLimitSwitch(false);
+  await toggleDrinkLimit();
 
   expect(await saveSettings(api)).toEqual([{ drinkLimit: null }]);
 });

@@ -23,7 +23,7 @@ export const reports = {
   till: {
     title: 'Till',
     detail: 'Loads less refunds',
-    movements: 'In {{loads}} · out {{refunds}}',
+    movements: 'In\u00a0{{loads}} · out\u00a0{{refunds}}',
     noMoney: 'No money changed hands',
   },
   operators: {

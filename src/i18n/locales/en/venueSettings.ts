@@ -1,7 +1,7 @@
 export const venueSettings = {
   title: 'Venue settings',
   saved: 'Settings saved',
-  sections: { listing: 'In Discover', time: 'Time and money', service: 'Responsible service' },
+  sections: { listing: 'Public profile', time: 'Time and money', service: 'Responsible service' },
   name: 'Name',
   city: 'City',
   hasDigitalMenu: { label: 'Digital menu', hint: 'Guests see what is on tap, with prices' },

@@ -1,7 +1,7 @@
 export const dashboard = {
   switchVenue: 'Schimbă localul',
-  today: 'Astăzi',
-  updated: 'Astăzi · actualizat {{time}}',
+  today: 'Azi',
+  updated: 'Azi · actualizat {{time}}',
   onlineCount: '{{onlineCount}} din {{stationCount}} online',
   totals: { volume: 'Turnat', revenue: 'Venit, {{currency}}', sessions: 'Sesiuni' },
   chart: {
@@ -24,8 +24,8 @@ export const dashboard = {
     ageChecks_one: 'O verificare a vârstei în așteptare',
     ageChecks_few: '{{count}} verificări ale vârstei în așteptare',
     ageChecks_other: '{{count}} de verificări ale vârstei în așteptare',
-    ageChecksHint: 'Verifică actul, apoi aprobă sau respinge',
-    unbilled: 'Netaxat astăzi: {{volume}}',
+    ageChecksHint: 'Verifică actul de identitate',
+    unbilled: 'Nefacturat azi: {{volume}}',
     unbilledHint: 'S-a turnat peste volumul autorizat',
     cleaning_one: 'Un robinet trebuie curățat',
     cleaning_few: '{{count}} robinete trebuie curățate',

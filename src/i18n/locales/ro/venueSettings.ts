@@ -1,7 +1,7 @@
 export const venueSettings = {
   title: 'Setările localului',
   saved: 'Setările au fost salvate',
-  sections: { listing: 'În Descoperă', time: 'Oră și monedă', service: 'Servire responsabilă' },
+  sections: { listing: 'Profil public', time: 'Oră și monedă', service: 'Servire responsabilă' },
   name: 'Nume',
   city: 'Oraș',
   hasDigitalMenu: { label: 'Meniu digital', hint: 'Clienții văd ce este la robinet, cu prețuri' },

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
@@ -27,7 +27,7 @@ async function createManagerWithPhotoRequest() {
   const venue = await createVenue();
   const { api } = await createUser(LONG_NAME);
   const { data } = await api.post(`/venues/${venue.id}/age-verifications`);
-  const file = new Blob([await readFile(DOCUMENT_PHOTO_PATH)]);
+  const file = createReadStream(DOCUMENT_PHOTO_PATH);
   await api.putForm(`/age-verifications/${data.id}/document`, { file });
   return venue.manager;
 }

@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
     ...openTab('staff'),
     interact: createPresses('Radu Stan', 'Make manager'),
   },
-  { name: 'people-user-sheet', ...openTab('users'), interact: createPresses(/@.*Verified/) },
+  { name: 'people-user-sheet', ...openTab('users'), interact: createPresses('Verified') },
   {
     name: 'people-invitation-sheet',
     ...openTab('invitations'),

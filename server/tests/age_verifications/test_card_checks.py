@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 
@@ -103,3 +104,29 @@ async def test_guest_verification_appears_in_the_history(bar, guest_card):
     newest, *_ = await list_venue_items(bar, status="decided")
 
     assert (newest["userId"], newest["cardLast4"]) == (None, guest_card.number_last4)
+
+
+async def test_guest_verification_ends_when_the_card_is_returned(bar, guest_card):
+    await approve_from_card(bar, guest_card)
+
+    await bar.operator_client.post(
+        f"/cards/{guest_card.id}/return",
+        json={"expectedRefundMinor": 5000, "paymentMethod": "cash"},
+        headers={"Idempotency-Key": str(uuid4())},
+    )
+
+    newest, *_ = await list_venue_items(bar)
+    assert (newest["cardLast4"], newest["status"]) == (guest_card.number_last4, "expired")
+
+
+async def test_guest_verification_does_not_pass_to_the_linked_customer(
+    bar, applicant_client, guest_card
+):
+    await approve_from_card(bar, guest_card)
+    token = (await applicant_client.post("/me/card-token")).json()["token"]
+
+    await bar.operator_client.post(
+        f"/cards/{guest_card.id}/link", json={"credential": {"type": "qr", "value": token}}
+    )
+
+    assert (await bar.authorise(guest_card)).json()["code"] == "age_verification_required"

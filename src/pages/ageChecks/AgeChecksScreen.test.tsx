@@ -36,7 +36,7 @@ test('a venue shows its newest status above its earlier checks', async () => {
 
   expect(await screen.findByText('Pending')).toBeVisible();
   expect(screen.getAllByText('Curtea Berii')).toHaveLength(1);
-  expect(screen.getByText('Rejected 2 Jan')).toBeVisible();
+  expect(screen.getByText('Rejected 2 Jan 2027')).toBeVisible();
   expect(screen.getByText('Reason: Blurry photo')).toBeVisible();
 });
 

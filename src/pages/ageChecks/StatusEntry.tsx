@@ -31,7 +31,9 @@ export function StatusEntry({ verification, isEarlier = false }: StatusEntryProp
         )}
         {revokedReason && <Text variant="secondary">{t('reason', { reason: revokedReason })}</Text>}
         {verifiedAt && (
-          <Text variant="secondary">{t('verifiedOn', { date: format.shortDate(verifiedAt) })}</Text>
+          <Text variant="secondary">
+            {t('verifiedOn', { date: format.datePattern(verifiedAt, 'd MMM yyyy') })}
+          </Text>
         )}
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import {
@@ -61,7 +62,7 @@ test('a guest who reaches the minimum age this year needs their birthday confirm
   const app = await renderRequest();
   await approve('2009');
 
-  fireEvent(await screen.findByLabelText(BIRTHDAY_LABEL), 'valueChange', true);
+  fireEvent.press(await screen.findByLabelText(BIRTHDAY_LABEL));
   await pressButton('Approve');
 
   await screen.findByText('Age verified');
@@ -86,10 +87,12 @@ test('a rejection shows its reason', async () => {
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'Blurry photo');
   await pressButton('Reject');
 
-  expect(await screen.findByText('Rejected 8 Jan. Reason: Blurry photo')).toBeVisible();
+  expect(await screen.findByText('Rejected 8 Jan 2027. Reason: Blurry photo')).toBeVisible();
 });
 
 test('the photo is shown from memory, with screenshots blocked', async () => {
+  // The preset's image loader mock has an outdated signature.
+  jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, onSize) => onSize(320, 240));
   const app = await renderRequest({ hasDocument: true });
 
   await pressButton('Enlarge the photo');

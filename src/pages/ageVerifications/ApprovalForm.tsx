@@ -38,13 +38,6 @@ export function ApprovalForm({ holder, verification, onApprove, children }: Appr
         )}
       </HolderCard>
       <Surface>
-        <FormChoiceField
-          form={form}
-          name="docType"
-          variant="buttons"
-          label={t('fields.docType')}
-          options={DOC_TYPES.map((value) => ({ value, label: t(`docTypes.${value}`) }))}
-        />
         <FormNumberField
           form={form}
           name="birthYear"
@@ -59,6 +52,13 @@ export function ApprovalForm({ holder, verification, onApprove, children }: Appr
             label={t('approve.birthdayPassed')}
           />
         )}
+        <FormChoiceField
+          form={form}
+          name="docType"
+          variant="buttons"
+          label={t('fields.docType')}
+          options={DOC_TYPES.map((value) => ({ value, label: t(`docTypes.${value}`) }))}
+        />
       </Surface>
       {children}
     </FormScreen>

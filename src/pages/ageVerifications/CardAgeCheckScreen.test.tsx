@@ -38,5 +38,5 @@ test("a verified holder's verification can be revoked", async () => {
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'ID mismatch');
   fireEvent.press(screen.getByRole('button', { name: 'Revoke' }));
 
-  expect(await screen.findByText('Revoked 8 Jan. Reason: ID mismatch')).toBeVisible();
+  expect(await screen.findByText('Revoked 8 Jan 2027. Reason: ID mismatch')).toBeVisible();
 });

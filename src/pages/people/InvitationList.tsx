@@ -14,10 +14,10 @@ import { useSheetSelection } from './useSheetSelection';
 
 interface InvitationListProps {
   header: ReactNode;
-  emptyAction: ReactNode;
+  footer: ReactNode;
 }
 
-export function InvitationList({ header, emptyAction }: InvitationListProps) {
+export function InvitationList({ header, footer }: InvitationListProps) {
   const { t } = useTranslation(['people', 'common']);
   const { venue } = useMembership();
   const format = useFormat(venue.timezone);
@@ -46,14 +46,13 @@ export function InvitationList({ header, emptyAction }: InvitationListProps) {
         query={query}
         renderItem={renderRow}
         header={header}
+        footer={footer}
         empty={
           <EmptyState
             icon={Sms}
             title={t('empty.invitations.title')}
             message={t('empty.invitations.message')}
-          >
-            {emptyAction}
-          </EmptyState>
+          />
         }
       />
       {selectedInvitation && <InvitationSheet invitation={selectedInvitation} {...sheetProps} />}

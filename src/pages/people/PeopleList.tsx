@@ -17,7 +17,13 @@ import { PersonRow } from './PersonRow';
 import { PersonSheet } from './PersonSheet';
 import { useSheetSelection } from './useSheetSelection';
 
-export function PeopleList({ kind, header }: { kind: PeopleKind; header: ReactNode }) {
+interface PeopleListProps {
+  kind: PeopleKind;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+export function PeopleList({ kind, header, footer }: PeopleListProps) {
   const { t } = useTranslation('people');
   const { venue } = useMembership();
   const openTab = useOpenTab();
@@ -25,6 +31,11 @@ export function PeopleList({ kind, header }: { kind: PeopleKind; header: ReactNo
   const search = useDebouncedValue(searchText.trim());
   const query = useInfiniteQuery(createPeopleQuery(venue.id, kind, search));
   const { item: selectedPerson, select, sheetProps } = useSheetSelection<Person>();
+
+  const userSections = {
+    getKey: () => 'users',
+    getHeader: () => ({ title: t('newestFirst'), detail: t('ageCheck') }),
+  };
 
   // The staff list always holds the manager who reads it, so only users can be empty.
   const empty = search ? (
@@ -52,7 +63,9 @@ export function PeopleList({ kind, header }: { kind: PeopleKind; header: ReactNo
             <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
           </>
         }
+        sections={kind === 'users' ? userSections : undefined}
         empty={empty}
+        footer={footer}
       />
       {selectedPerson && <PersonSheet person={selectedPerson} {...sheetProps} />}
     </>

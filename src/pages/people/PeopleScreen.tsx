@@ -2,7 +2,6 @@ import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
@@ -18,12 +17,14 @@ export function PeopleScreen() {
   const { venue } = useMembership();
   const tab = useRouteParams('People')?.tab ?? 'staff';
 
-  const inviteAction = {
-    write: true,
-    icon: UserAdd,
-    label: t('invite.title'),
-    onPress: () => navigation.navigate('InvitePerson'),
-  };
+  const inviteButton = (
+    <Button
+      write
+      icon={UserAdd}
+      label={t('invite.title')}
+      onPress={() => navigation.navigate('InvitePerson')}
+    />
+  );
   const tabs = (
     <SegmentedControl
       options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -33,16 +34,11 @@ export function PeopleScreen() {
   );
 
   return (
-    <Screen
-      title={t('title')}
-      subtitle={venue.name}
-      right={<IconButton variant="primary" {...inviteAction} />}
-      scroll={false}
-    >
+    <Screen title={t('title')} subtitle={venue.name} scroll={false}>
       {tab === 'invitations' ? (
-        <InvitationList header={tabs} emptyAction={<Button {...inviteAction} />} />
+        <InvitationList header={tabs} footer={inviteButton} />
       ) : (
-        <PeopleList kind={tab} header={tabs} />
+        <PeopleList kind={tab} header={tabs} footer={tab === 'staff' && inviteButton} />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { AgeStatusBadge } from '../../components/AgeStatus';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/list/ListRow';
+import { Text } from '../../components/Text';
 import { useProfile } from '../../hooks/useProfile';
 import type { PeopleKind, Person } from '../../services/people';
 
@@ -32,7 +33,12 @@ export function PersonRow({ person, kind, onPress }: PersonRowProps) {
       leading={<Avatar name={displayName} size={40} />}
       trailing={badges[kind]}
       onPress={onPress}
-      subtitle={displayName && email}
-    />
+    >
+      {displayName !== '' && (
+        <Text variant="secondary" numberOfLines={1} className="-mt-1.5">
+          {email}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -54,7 +54,7 @@ test('declining an invitation removes it', async () => {
   await renderInvitation();
 
   fireEvent.press(screen.getByRole('button', { name: 'Decline the invitation to Curtea Berii' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+  fireEvent.press(await screen.findByLabelText('Decline'));
 
   expect(await screen.findByText("You're not on a venue's team")).toBeVisible();
 });

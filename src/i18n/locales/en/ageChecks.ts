@@ -1,6 +1,6 @@
 export const ageChecks = {
   title: 'Age checks',
-  subtitle: 'Each venue checks your ID once a year',
+  subtitle: 'Once a year, at each venue',
   status: {
     pending: 'Pending',
     verified: 'Verified',
@@ -62,8 +62,8 @@ export const ageChecks = {
   },
   privacy: {
     accessTitle: "Only this venue's staff see the photo",
-    accessMessage: 'It is deleted when they decide, or after 7 days.',
+    accessMessage: 'Deleted at their decision, or in 7 days.',
     recordTitle: 'No document number is recorded',
-    recordMessage: 'Only the type of document and your year of birth.',
+    recordMessage: 'Only its type and your year of birth.',
   },
 };

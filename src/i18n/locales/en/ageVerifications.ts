@@ -16,7 +16,7 @@ export const ageVerifications = {
   },
   walkInGuest: 'Walk-in guest',
   deletedAccount: 'Deleted account',
-  card: 'Card ·· {{last4}}',
+  card: 'Card\u00A0··\u00A0{{last4}}',
   hasPhoto: 'Photo',
   checkInPerson: 'Ask for an ID, and check that its photo matches the guest.',
   docTypes: {
@@ -65,7 +65,7 @@ export const ageVerifications = {
     action: 'Revoke verification',
     title: 'Revoke this verification?',
     message:
-      "The guest's next alcoholic pour is refused until they are checked again. They see your reason.",
+      "The guest's next alcoholic pour is refused until they are checked again. A guest with an account sees your reason.",
     confirm: 'Revoke',
     success: 'Verification revoked',
   },

@@ -7,6 +7,7 @@ export const people = {
     virtual: 'Virtual card ·· {{last4}}',
     physical: 'Card ·· {{last4}}',
   },
+  newestFirst: 'Newest first',
   ageCheck: 'Age check',
   roleDescriptions: {
     operator: 'Scans and loads cards, checks ages and runs sessions.',

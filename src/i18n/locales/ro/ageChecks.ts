@@ -1,6 +1,6 @@
 export const ageChecks = {
   title: 'Verificarea vârstei',
-  subtitle: 'Fiecare local îți verifică actul o dată pe an',
+  subtitle: 'O dată pe an, la fiecare local',
   status: {
     pending: 'În așteptare',
     verified: 'Verificată',

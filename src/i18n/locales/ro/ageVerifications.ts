@@ -16,7 +16,7 @@ export const ageVerifications = {
   },
   walkInGuest: 'Client fără cont',
   deletedAccount: 'Cont șters',
-  card: 'Card ·· {{last4}}',
+  card: 'Card\u00A0··\u00A0{{last4}}',
   hasPhoto: 'Foto',
   checkInPerson: 'Cere un act de identitate și verifică dacă fotografia corespunde clientului.',
   docTypes: {
@@ -66,7 +66,7 @@ export const ageVerifications = {
     action: 'Revocă verificarea',
     title: 'Revoci verificarea?',
     message:
-      'Clientul nu mai poate turna băuturi alcoolice până la o nouă verificare și vede motivul.',
+      'Clientul nu mai poate turna băuturi alcoolice până la o nouă verificare. Dacă are cont, vede motivul.',
     confirm: 'Revocă',
     success: 'Verificare revocată',
   },

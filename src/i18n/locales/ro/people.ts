@@ -7,6 +7,7 @@ export const people = {
     virtual: 'Card virtual ·· {{last4}}',
     physical: 'Card ·· {{last4}}',
   },
+  newestFirst: 'Cei mai noi',
   ageCheck: 'Verificarea vârstei',
   roleDescriptions: {
     operator: 'Scanează și alimentează carduri, verifică vârsta și se ocupă de sesiuni.',

@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.LargeBinary(), nullable=False),
@@ -52,6 +53,14 @@ def upgrade() -> None:
         ["deletion_requested_at"],
         unique=False,
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
+    )
+    op.create_index(
+        "ix_users_search",
+        "users",
+        ["name_search_key", "email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name_search_key": "gin_trgm_ops", "email": "gin_trgm_ops"},
     )
     op.create_table(
         "venues",
@@ -102,6 +111,18 @@ def upgrade() -> None:
             ["venue_id"], ["venues.id"], name=op.f("fk_audit_entries_venue_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_by_user_id"), "audit_entries", ["by_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_user_id"), "audit_entries", ["subject_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_venue_id_action_at_id"),
+        "audit_entries",
+        ["venue_id", "action", "at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_audit_entries_venue_id_at_id"),
@@ -285,6 +306,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("tag_uid", name=op.f("uq_cards_tag_uid")),
     )
     op.create_index(op.f("ix_cards_batch_id"), "cards", ["batch_id"], unique=False)
+    op.create_index(
+        "ix_cards_holder",
+        "cards",
+        ["venue_id", sa.literal_column("coalesce(owner_id, service_user_id)")],
+        unique=False,
+    )
     op.create_index(op.f("ix_cards_owner_id"), "cards", ["owner_id"], unique=False)
     op.create_index(
         op.f("ix_cards_owner_id_venue_id"),
@@ -295,6 +322,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_cards_service_membership_id"), "cards", ["service_membership_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cards_service_user_id"),
+        "cards",
+        ["service_user_id"],
+        unique=False,
+        postgresql_where=sa.text("service_user_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_cards_venue_id_id"), "cards", ["venue_id", "id"], unique=False)
     op.create_index(
@@ -392,6 +426,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
+        op.f("ix_age_verifications_revoked_by"), "age_verifications", ["revoked_by"], unique=False
+    )
+    op.create_index(
         op.f("ix_age_verifications_user_id_created_at_id"),
         "age_verifications",
         ["user_id", "created_at", "id"],
@@ -408,6 +445,9 @@ def upgrade() -> None:
         "age_verifications",
         ["venue_id", "user_id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_age_verifications_verified_by"), "age_verifications", ["verified_by"], unique=False
     )
     op.create_index(
         "uq_age_verifications_open_card",
@@ -583,6 +623,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["keg_id"], ["kegs.id"], name=op.f("fk_keg_corrections_keg_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_keg_corrections")),
+    )
+    op.create_index(
+        op.f("ix_keg_corrections_by_user_id"), "keg_corrections", ["by_user_id"], unique=False
     )
     op.create_index(op.f("ix_keg_corrections_keg_id"), "keg_corrections", ["keg_id"], unique=False)
     op.create_table(

@@ -51,6 +51,8 @@ class AgeVerification(VenueEntity):
         Index(None, "user_id", "created_at", "id"),
         Index(None, "card_id", "card_generation"),
         Index(None, "venue_id", "user_id"),
+        Index(None, "verified_by"),
+        Index(None, "revoked_by"),
         Index(None, "venue_id", "created_at", "id"),
         Index(
             "ix_age_verifications_pending",

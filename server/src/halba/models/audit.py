@@ -45,7 +45,12 @@ class AuditEntry(VenueEntity):
     """Who changed what. People are referenced by id only, so erasure leaves no name here."""
 
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "venue_id", "at", "id"),)
+    __table_args__ = (
+        Index(None, "venue_id", "at", "id"),
+        Index(None, "venue_id", "action", "at", "id"),
+        Index(None, "by_user_id"),
+        Index(None, "subject_user_id"),
+    )
 
     action: Mapped[AuditAction]
     by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

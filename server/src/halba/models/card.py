@@ -50,6 +50,8 @@ class Card(VenueEntity):
         Index(None, "venue_id", "owner_id"),
         Index(None, "venue_id", "status", "id"),
         Index(None, "venue_id", "kind", "id"),
+        Index("ix_cards_holder", "venue_id", text("coalesce(owner_id, service_user_id)")),
+        Index(None, "service_user_id", postgresql_where=text("service_user_id IS NOT NULL")),
     )
 
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)

@@ -50,5 +50,5 @@ class KegCorrection(Entity):
     # The change of the level, plus any volume that was metered after the level reached 0.
     delta_ml: Mapped[int]
     reason: Mapped[str | None]
-    by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     at: Mapped[CreationTime]

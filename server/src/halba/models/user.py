@@ -20,6 +20,14 @@ class User(Entity):
             "deletion_requested_at",
             postgresql_where=text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
         ),
+        # Finds a part of a name or an address. The operator class comes from `pg_trgm`.
+        Index(
+            "ix_users_search",
+            "name_search_key",
+            "email",
+            postgresql_using="gin",
+            postgresql_ops={"name_search_key": "gin_trgm_ops", "email": "gin_trgm_ops"},
+        ),
     )
 
     email: Mapped[str | None] = mapped_column(unique=True)

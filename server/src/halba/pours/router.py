@@ -9,7 +9,7 @@ from halba.core.pagination import Page
 from halba.models.membership import Role
 from halba.models.pour import Pour
 from halba.pours import authorisation, heartbeat, service, settlement, voiding
-from halba.pours.dependencies import CurrentStationCall
+from halba.pours.dependencies import CurrentStationCaller, StationRoute
 from halba.pours.schemas import PourKind, PourVoid, ServicePourTotals, VenuePourResponse
 from halba.pours.station_schemas import (
     AuthorisationRequest,
@@ -26,23 +26,30 @@ DAY_COUNT_QUERY = Query(
 )
 
 router = APIRouter(tags=["pours"])
+station_router = APIRouter(prefix="/station", route_class=StationRoute)
 
 
-@router.post("/station/authorise")
+@station_router.post("/authorise")
 async def authorise_pour(
-    call: CurrentStationCall, body: AuthorisationRequest
+    caller: CurrentStationCaller, body: AuthorisationRequest
 ) -> AuthorisationResponse:
-    return await authorisation.authorise_pour(call, body)
+    async with caller.open_call() as call:
+        return await authorisation.authorise_pour(call, body)
 
 
-@router.post("/station/pours")
-async def report_pour(call: CurrentStationCall, body: PourReport) -> PourReportResponse:
-    return await settlement.settle_pour(call, body)
+@station_router.post("/pours")
+async def report_pour(caller: CurrentStationCaller, body: PourReport) -> PourReportResponse:
+    async with caller.open_call() as call:
+        return await settlement.settle_pour(call, body)
 
 
-@router.post("/station/heartbeat")
-async def record_heartbeat(call: CurrentStationCall) -> HeartbeatResponse:
-    return await heartbeat.record_heartbeat(call)
+@station_router.post("/heartbeat")
+async def record_heartbeat(caller: CurrentStationCaller) -> HeartbeatResponse:
+    async with caller.open_call() as call:
+        return await heartbeat.record_heartbeat(call)
+
+
+router.include_router(station_router)
 
 
 @router.get("/venues/{venue_id}/pours")

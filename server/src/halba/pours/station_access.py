@@ -1,11 +1,13 @@
 """Identifying a station by its key, and recording that it was seen."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import DateTime, bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
@@ -42,6 +44,19 @@ class StationCall:
 
     connection: AsyncConnection
     key_hash: bytes
+
+
+@dataclass(frozen=True, repr=False)
+class StationCaller:
+    engine: AsyncEngine
+    key_hash: bytes
+
+    @asynccontextmanager
+    async def open_call(self) -> AsyncIterator[StationCall]:
+        """Commit unless the block raises. The block may end a transaction itself."""
+        async with self.engine.connect() as connection:
+            yield StationCall(connection, self.key_hash)
+            await connection.commit()
 
 
 async def authenticate_station(call: StationCall) -> UUID:

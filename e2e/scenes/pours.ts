@@ -95,7 +95,7 @@ export const scenes: Scene[] = [
     name: 'sessions-open-sheet',
     login: 'operator',
     route: 'Sessions',
-    interact: (page) => press(page, 'Open a session'),
+    interact: (page) => press(page, 'New session'),
   },
   { name: 'sessions-detail', ...sessionDetail, getParams: findOpenSession },
   {

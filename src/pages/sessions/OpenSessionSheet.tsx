@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/ApiError';
 import { Avatar } from '../../components/Avatar';
-import { SearchField } from '../../components/form/SearchField';
+import { TextField } from '../../components/form/TextField';
 import { ListRow } from '../../components/list/ListRow';
 import { RowGroup } from '../../components/list/RowGroup';
 import { Notice } from '../../components/Notice';
@@ -19,14 +19,14 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembership } from '../../hooks/useMembership';
 import { createCardSearchQuery } from '../../services/cards';
 import { useOpenSession } from '../../services/sessions';
-import { getHolderLabel } from './holderLabel';
 
 const MAX_RESULT_COUNT = 5;
+const MAX_SEARCH_LENGTH = 100;
 
 export function OpenSessionSheet(sheet: { visible: boolean; onClose: () => void }) {
   const { t } = useTranslation('sessions');
   return (
-    <Sheet {...sheet} title={t('opening.action')} subtitle={t('opening.message')}>
+    <Sheet {...sheet} title={t('opening.title')} subtitle={t('opening.message')}>
       <CardSearch onOpened={sheet.onClose} />
     </Sheet>
   );
@@ -52,30 +52,31 @@ function CardSearch({ onOpened }: { onOpened: () => void }) {
 
   return (
     <>
-      <View className="rounded-button border border-border">
-        <SearchField label={t('opening.search')} value={searchText} onChangeText={setSearchText} />
-      </View>
+      <TextField
+        label={t('opening.search')}
+        icon={SearchNormal1}
+        autoCorrect={false}
+        maxLength={MAX_SEARCH_LENGTH}
+        returnKeyType="search"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {opening.error && <Notice tone="danger" message={getErrorMessage(opening.error)} />}
       <QueryBoundary query={query}>
         {() => (
           <>
             <RowGroup onSurface>
-              {cards
-                .slice(0, MAX_RESULT_COUNT)
-                .map(({ id, kind, holder, numberLast4, balanceMinor }) => {
-                  const holderName = holder?.displayName || null;
-                  return (
-                    <ListRow
-                      key={id}
-                      leading={<Avatar name={holderName} size={40} />}
-                      title={getHolderLabel({ holderName, cardLast4: numberLast4 })}
-                      subtitle={t(`cardKinds.${kind}`, { last4: numberLast4 })}
-                      value={format.money(balanceMinor, venue.currency)}
-                      disabled={!isOnline || opening.isPending}
-                      onPress={() => opening.mutate(id, { onSuccess: handleOpened })}
-                    />
-                  );
-                })}
+              {cards.slice(0, MAX_RESULT_COUNT).map((card) => (
+                <ListRow
+                  key={card.id}
+                  leading={<Avatar name={card.holder?.displayName} size={40} />}
+                  title={card.holder?.displayName || t('unnamedGuest')}
+                  subtitle={t(`cardKinds.${card.kind}`, { last4: card.numberLast4 })}
+                  value={format.money(card.balanceMinor, venue.currency)}
+                  disabled={!isOnline || opening.isPending}
+                  onPress={() => opening.mutate(card.id, { onSuccess: handleOpened })}
+                />
+              ))}
             </RowGroup>
             {cards.length === 0 && <Notice tone="neutral" message={t('opening.noCards')} />}
             {cards.length > MAX_RESULT_COUNT && (

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/list/ListRow';
 import { RowGroup } from '../../components/list/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -22,14 +24,6 @@ export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotal
   const format = useFormat();
   const shownPeople = people.filter(({ userId }) => userId === (selectedUserId ?? userId));
   const showEveryone = { label: t('service.everyone'), onPress: () => onSelect(undefined) };
-
-  function describeVolumes(person: ServicePourTotals): string {
-    return PURPOSES.filter((purpose) => person[`${purpose}Ml`] > 0)
-      .map(
-        (purpose) => `${t(`service.purposes.${purpose}`)} ${format.volume(person[`${purpose}Ml`])}`,
-      )
-      .join(' · ');
-  }
 
   return (
     <>
@@ -55,10 +49,18 @@ export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotal
             key={person.userId}
             leading={<Avatar name={person.name} size={40} />}
             title={person.name ?? t('service.deletedAccount')}
-            subtitle={describeVolumes(person)}
-            detail={t('common:pourCount', { count: person.pourCount })}
+            subtitle={t('common:pourCount', { count: person.pourCount })}
             onPress={selectedUserId ? undefined : () => onSelect(person.userId)}
-          />
+          >
+            <View className="flex-row flex-wrap gap-1.5">
+              {PURPOSES.filter((purpose) => person[`${purpose}Ml`] > 0).map((purpose) => (
+                <Badge
+                  key={purpose}
+                  label={`${t(`service.purposes.${purpose}`)} ${format.volume(person[`${purpose}Ml`])}`}
+                />
+              ))}
+            </View>
+          </ListRow>
         ))}
       </RowGroup>
     </>

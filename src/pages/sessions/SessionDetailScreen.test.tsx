@@ -46,7 +46,7 @@ test('a voided pour leaves the totals', async () => {
 
   await voidPour('All foam');
 
-  expect(await screen.findByText('1 pour · 250 ml')).toBeOnTheScreen();
+  expect(await screen.findByText('250 ml · 1 pour')).toBeOnTheScreen();
   expect(screen.getByText('Voided')).toBeOnTheScreen();
 });
 

@@ -13,7 +13,6 @@ import { useRouteParams } from '../../hooks/useAppNavigation';
 import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { createSessionPoursQuery } from '../../services/pours';
 import { createSessionQuery } from '../../services/sessions';
-import { getHolderLabel } from './holderLabel';
 import { PourSheets, type PourSelection } from './PourSheets';
 import { SessionPourRow } from './SessionPourRow';
 import { SessionSummary } from './SessionSummary';
@@ -53,7 +52,7 @@ export function SessionDetailScreen() {
   const session = sessionQuery.data;
   return (
     <Screen
-      title={getHolderLabel(session)}
+      title={session.holderName ?? t('unnamedGuest')}
       subtitle={t(`cardKinds.${session.cardKind}`, { last4: session.cardLast4 })}
       scroll={false}
     >

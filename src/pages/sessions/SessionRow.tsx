@@ -4,6 +4,7 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/list/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Session } from '../../services/sessions';
 import { getHolderLabel } from './holderLabel';
 
@@ -16,13 +17,15 @@ export function SessionRow({ session }: { session: Session }) {
   const period = closedAt
     ? `${openingTime}–${format.time(closedAt)}`
     : t('since', { time: openingTime });
+  const pourCount = t('common:pourCount', { count: session.pourCount });
+  const isNarrow = useIsNarrowWindow();
   const isService = session.cardKind === 'service';
 
   return (
     <ListRow
       leading={<Avatar name={session.holderName} size={40} />}
       title={getHolderLabel(session)}
-      subtitle={`${period} · ${t('common:pourCount', { count: session.pourCount })}`}
+      subtitle={isNarrow ? period : `${period} · ${pourCount}`}
       value={isService ? t('uncharged') : format.money(session.totalMinor, venue.currency)}
       valueColor={isService ? 'textSecondary' : undefined}
       detail={format.volume(session.totalMl)}

@@ -35,7 +35,7 @@ export function SessionSummary({ session }: { session: Session }) {
         label={t('detail.total')}
         value={format.amount(session.totalMinor)}
         unit={venue.currency}
-        caption={`${t('common:pourCount', { count: session.pourCount })} · ${format.volume(session.totalMl)}`}
+        caption={`${format.volume(session.totalMl)} · ${t('common:pourCount', { count: session.pourCount })}`}
       />
       {isOpen ? (
         <TileGrid>

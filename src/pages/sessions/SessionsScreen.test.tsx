@@ -9,7 +9,7 @@ const renderSessions = (api = createFakeApi()) =>
   renderApp({ api, user: 'operator', route: 'Sessions' });
 
 async function chooseCard(name: RegExp) {
-  fireEvent.press(screen.getByRole('button', { name: 'Open a session' }));
+  fireEvent.press(screen.getByRole('button', { name: 'New session' }));
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -52,7 +52,7 @@ test('no session can be opened offline', async () => {
 
   await app.setOnline(false);
 
-  expect(screen.getByRole('button', { name: 'Open a session' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'New session' })).toBeDisabled();
 });
 
 test('an operator is not offered the service pours', async () => {

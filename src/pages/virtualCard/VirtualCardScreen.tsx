@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ErrorState } from '../../components/states/ErrorState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useFullBrightness } from '../../device/useFullBrightness';
 import { useScreenProtection } from '../../device/useScreenProtection';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -14,7 +15,7 @@ import { RefusalNotice } from './RefusalNotice';
 import { useVirtualCard } from './useVirtualCard';
 
 export function VirtualCardScreen() {
-  const { t } = useTranslation(['virtualCard', 'common']);
+  const { t } = useTranslation('virtualCard');
   const isOnline = useIsOnline();
   const card = useVirtualCard();
   const { token, error, refusalCode } = card;
@@ -27,12 +28,13 @@ export function VirtualCardScreen() {
     const subtitle = t('atTap', { venue: venue.name, number: authorisation.tapNumber });
     return (
       <Screen title={t('title')} subtitle={subtitle}>
-        {!isOnline && <Notice icon={CloudCross} message={t('common:offline.title')} />}
+        {!pour && <OfflineBanner />}
         {pour ? (
           <ReceiptCard {...pourProps} pour={pour} />
         ) : (
           <PouringCard {...pourProps} status={status} />
         )}
+        <OpenSessions />
       </Screen>
     );
   }

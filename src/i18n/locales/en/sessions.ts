@@ -2,6 +2,7 @@ export const sessions = {
   title: 'Sessions',
   tabs: { open: 'Open', closed: 'Closed' },
   statuses: { open: 'Open', closed: 'Closed' },
+  unnamedGuest: 'Guest',
   guest: 'Guest ·· {{last4}}',
   cardKinds: {
     virtual: 'Virtual card ·· {{last4}}',
@@ -21,11 +22,12 @@ export const sessions = {
     },
   },
   opening: {
-    action: 'Open a session',
+    action: 'New session',
+    title: 'Open a session',
     message: 'Choose the card. A first pour also opens a session by itself.',
     search: 'Card number or holder',
     noCards: 'No active card found',
-    more: 'Keep typing to narrow down the cards.',
+    more: 'Search to find other cards.',
     success: 'Session opened',
   },
   detail: {

@@ -2,6 +2,7 @@ export const sessions = {
   title: 'Sesiuni',
   tabs: { open: 'Deschise', closed: 'Închise' },
   statuses: { open: 'Deschisă', closed: 'Închisă' },
+  unnamedGuest: 'Client',
   guest: 'Client ·· {{last4}}',
   cardKinds: {
     virtual: 'Card virtual ·· {{last4}}',
@@ -22,11 +23,12 @@ export const sessions = {
     },
   },
   opening: {
-    action: 'Deschide o sesiune',
+    action: 'Sesiune nouă',
+    title: 'Deschide o sesiune',
     message: 'Alege cardul. Sesiunea se deschide și singură, la prima turnare.',
     search: 'Număr de card sau titular',
     noCards: 'Niciun card activ găsit',
-    more: 'Continuă să scrii ca să restrângi lista.',
+    more: 'Caută ca să găsești alte carduri.',
     success: 'Sesiune deschisă',
   },
   detail: {
@@ -43,7 +45,7 @@ export const sessions = {
     action: 'Închide sesiunea',
     title: 'Închizi sesiunea?',
     message:
-      'Cardul își păstrează soldul și poate turna în continuare; următoarea turnare deschide o sesiune nouă. O turnare în curs se taxează în continuare.',
+      'Cardul își păstrează soldul și poate turna în continuare; următoarea turnare deschide o sesiune nouă. O turnare în curs va fi taxată.',
     success: 'Sesiune închisă',
   },
   pour: {

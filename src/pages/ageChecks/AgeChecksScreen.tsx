@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { SkeletonCard } from '../../components/states/Skeleton';
 import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { ownAgeVerificationsQuery } from '../../services/ageVerifications';
 import { groupByVenue } from './groupByVenue';
@@ -20,6 +21,7 @@ const SKELETON_CARD_HEIGHT = 126;
 export function AgeChecksScreen() {
   const { t } = useTranslation('ageChecks');
   const openTab = useOpenTab();
+  const hasDiscoverTab = useOptionalMembership() === undefined;
   const query = useInfiniteQuery({
     ...ownAgeVerificationsQuery,
     refetchInterval: usePollingInterval(POLLING_INTERVAL_MS),
@@ -42,7 +44,13 @@ export function AgeChecksScreen() {
         }
         empty={
           <EmptyState icon={ShieldTick} title={t('empty.title')} message={t('empty.message')}>
-            <Button icon={Discover} label={t('empty.action')} onPress={() => openTab('Discover')} />
+            {hasDiscoverTab && (
+              <Button
+                icon={Discover}
+                label={t('empty.action')}
+                onPress={() => openTab('Discover')}
+              />
+            )}
           </EmptyState>
         }
       />

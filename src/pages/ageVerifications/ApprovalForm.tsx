@@ -1,5 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { FormChoiceField, FormNumberField, FormSwitchField } from '../../components/form/fields';
@@ -21,13 +22,24 @@ interface ApprovalFormProps extends PropsWithChildren {
   onApprove: (approval: AgeApproval) => Promise<unknown>;
 }
 
-/** A whole screen, which closes after the approval. `children` appear below the fields. */
+/** A whole screen, which closes after the approval. `children` end the holder's card. */
 export function ApprovalForm({ holder, verification, onApprove, children }: ApprovalFormProps) {
   const { t } = useTranslation('ageVerifications');
   const { form, needsBirthdayConfirmation } = useApprovalForm(onApprove);
+  const birthYearInput = useRef<TextInput>(null);
+
+  function submit() {
+    // Below a photo the field can be out of view, and focusing it scrolls to its error.
+    if (form.values.birthYear === '') birthYearInput.current?.focus();
+    return form.submit();
+  }
 
   return (
-    <FormScreen title={t('detailTitle')} form={form} submitLabel={t('approve.submit')}>
+    <FormScreen
+      title={t('detailTitle')}
+      form={{ ...form, submit }}
+      submitLabel={t('approve.submit')}
+    >
       <OfflineBanner />
       <HolderCard holder={holder}>
         {verification && <StatusNotice verification={verification} />}
@@ -36,11 +48,13 @@ export function ApprovalForm({ holder, verification, onApprove, children }: Appr
         ) : (
           <Text color="textSecondary">{t('checkInPerson')}</Text>
         )}
+        {children}
       </HolderCard>
       <Surface>
         <FormNumberField
           form={form}
           name="birthYear"
+          ref={birthYearInput}
           label={t('fields.birthYear')}
           placeholder={t('approve.birthYearPlaceholder')}
           hint={t(holder.userEmail ? 'approve.userValidity' : 'approve.guestValidity')}
@@ -60,7 +74,6 @@ export function ApprovalForm({ holder, verification, onApprove, children }: Appr
           options={DOC_TYPES.map((value) => ({ value, label: t(`docTypes.${value}`) }))}
         />
       </Surface>
-      {children}
     </FormScreen>
   );
 }

@@ -26,6 +26,7 @@ export function VerificationView({ verificationId }: { verificationId: string })
     <Button
       write
       variant="dangerSoft"
+      size={action === 'reject' ? 'small' : 'regular'}
       label={t(`${action}.action`)}
       onPress={() => setIsRevoking(true)}
     />

@@ -65,5 +65,5 @@ def _decode_image(file: BinaryIO) -> Image.Image:
     with Image.open(file, formats=ACCEPTED_FORMATS) as image:
         if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_SIDE_PIXELS:
             raise FieldError("file", TOO_MANY_PIXELS, ErrorCode.PAYLOAD_TOO_LARGE)
-        image.thumbnail(STORED_SIZE)
+        image.thumbnail(STORED_SIZE, reducing_gap=1.0)
         return ImageOps.exif_transpose(image).convert("RGBA")

@@ -12,12 +12,13 @@ import { createFakeApi } from './fakeApi';
 import { createFakeDevice } from './fakeDevice';
 import { DevPanel } from './panel/DevPanel';
 import type { DevTools } from './panel/devTools';
+import { createFakeTools } from './panel/fakeTools';
 import { createServerTools } from './panel/serverTools';
 
 const IS_BROWSER = Platform.OS === 'web';
 
-function loadDevice(tools?: DevTools): Device {
-  if (IS_BROWSER) return createFakeDevice(tools && { listCodes: tools.listCodes });
+function loadDevice(tools: DevTools): Device {
+  if (IS_BROWSER) return createFakeDevice({ listCodes: tools.listCodes });
   // react-native-maps throws when a browser evaluates it, so this module cannot be imported.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return (require('../src/device/native') as typeof import('../src/device/native')).nativeDevice;
@@ -38,7 +39,12 @@ function connectBackend() {
       tools: createServerTools(resolveLocalhost(toolsUrl)),
     };
   }
-  return { apiUrl: 'https://api.halba.invalid', apiAdapter: createFakeApi().adapter };
+  const fakeApi = createFakeApi();
+  return {
+    apiUrl: 'https://api.halba.invalid',
+    apiAdapter: fakeApi.adapter,
+    tools: createFakeTools(fakeApi),
+  };
 }
 
 const { tools, ...backend } = connectBackend();
@@ -48,6 +54,6 @@ registerRootComponent(
   createApp({
     ...backend,
     device: loadDevice(tools),
-    overlay: isPanelHidden || !tools ? null : createElement(DevPanel, { tools }),
+    overlay: isPanelHidden ? null : createElement(DevPanel, { tools }),
   }),
 );

@@ -53,7 +53,7 @@ export const common = {
     minLength_other: 'Enter at least {{count}} characters',
     maxLength_one: 'Use at most {{count}} character',
     maxLength_other: 'Use at most {{count}} characters',
-    email: 'Enter an email address, like ana@example.com',
+    email: 'Enter an email address, like name@example.com',
     number: 'Enter a number',
     wholeNumber: 'Enter a whole number',
     maxDecimals_one: 'Use at most one decimal',

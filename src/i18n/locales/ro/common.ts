@@ -56,7 +56,7 @@ export const common = {
     maxLength_one: 'Folosește cel mult un caracter',
     maxLength_few: 'Folosește cel mult {{count}} caractere',
     maxLength_other: 'Folosește cel mult {{count}} de caractere',
-    email: 'Scrie o adresă de e-mail, de exemplu ana@example.com',
+    email: 'Scrie o adresă de e-mail, de exemplu nume@exemplu.ro',
     number: 'Scrie un număr',
     wholeNumber: 'Scrie un număr întreg',
     maxDecimals_one: 'Folosește cel mult o zecimală',

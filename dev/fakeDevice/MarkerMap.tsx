@@ -29,7 +29,7 @@ function MapGround({ isDark }: { isDark: boolean }) {
 
 export function MarkerMap(props: MarkerMapProps) {
   const { markers, selectedId, onSelect, userPosition, isDark, style } = props;
-  const region = getEnclosingRegion(markers);
+  const region = getEnclosingRegion(props.regionPoints ?? markers);
 
   function projectPoint({ lat, lng }: Coordinates) {
     return {

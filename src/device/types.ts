@@ -44,8 +44,9 @@ export interface MapMarker extends Coordinates {
 }
 
 export interface MarkerMapProps {
-  /** The map fits its region to these markers. */
   markers: readonly MapMarker[];
+  /** The map fits its region to these points. Defaults to `markers`. */
+  regionPoints?: readonly Coordinates[];
   selectedId: string | null;
   /** Called with `null` when the map's ground is pressed. */
   onSelect: (id: string | null) => void;

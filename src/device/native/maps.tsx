@@ -9,9 +9,10 @@ import type { MarkerMapProps, Maps } from '../types';
 
 const ANIMATION_DURATION_MS = 350;
 
-function MarkerMap({ markers, selectedId, onSelect, userPosition, isDark, style }: MarkerMapProps) {
+function MarkerMap(props: MarkerMapProps) {
+  const { markers, selectedId, onSelect, userPosition, isDark, style } = props;
   const mapRef = useRef<MapView>(null);
-  const region = getEnclosingRegion(markers);
+  const region = getEnclosingRegion(props.regionPoints ?? markers);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
   const { lat: selectedLat, lng: selectedLng } = markers.find(({ id }) => id === selectedId) ?? {};
 

@@ -26,6 +26,9 @@ export function VenueMap({ venues, ...mapProps }: VenueMapProps) {
     () => venues.map(({ id, name, lat, lng }) => ({ id, title: name, lat, lng })),
     [venues],
   );
+  // With a position, the map shows one city: that of the selected venue, or else of the nearest.
+  const focusedVenue = venues.find(({ id }) => id === mapProps.selectedId) ?? venues[0];
+  const cityVenues = venues.filter(({ city }) => city === focusedVenue?.city);
 
   return (
     <View
@@ -34,6 +37,7 @@ export function VenueMap({ venues, ...mapProps }: VenueMapProps) {
       <maps.MarkerMap
         {...mapProps}
         markers={markers}
+        regionPoints={mapProps.userPosition ? cityVenues : venues}
         isDark={scheme === 'dark'}
         style={{ height: Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT) }}
       />

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
+import { Refusal } from '../../../dev/fakeApi/errors';
+import { defineRoute } from '../../../dev/fakeApi/router';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 const LABELS = {
@@ -30,7 +32,11 @@ test('an account without money says so', async () => {
 
 test('deletion cannot start before the balances are known', async () => {
   const api = createFakeApi();
-  api.failNext('get', '/me/cards');
+  api.override(
+    defineRoute('get', '/me/cards', () => {
+      throw new Refusal(503, 'service_unavailable', 'Try again in a moment.');
+    }),
+  );
 
   await renderApp({ api, route: 'DeleteAccount' });
 

@@ -1,4 +1,5 @@
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -23,6 +24,10 @@ export function EmailForm() {
       navigation.navigate('CodeEntry', { email });
     },
   });
+
+  // The language can change on this screen, and a shown error has to follow it.
+  const { validateForm } = form;
+  useEffect(() => void validateForm(), [t, validateForm]);
 
   return (
     <Surface>

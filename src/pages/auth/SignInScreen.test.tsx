@@ -100,6 +100,15 @@ test('the language link switches to Romanian', async () => {
   expect(await screen.findByRole('button', { name: 'Trimite-mi un cod' })).toBeOnTheScreen();
 });
 
+test('a field error follows a change of language', async () => {
+  await renderApp({ user: null });
+  await submitEmail('ana@example');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Română' }));
+
+  expect(await screen.findByText(/Scrie o adresă de e-mail/)).toBeOnTheScreen();
+});
+
 test('Privacy opens without an account', async () => {
   await renderApp({ user: null });
 

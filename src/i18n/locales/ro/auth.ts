@@ -4,7 +4,7 @@ export const auth = {
   signIn: {
     tagline: 'Îți torni cât vrei. Plătești la mililitru.',
     email: 'E-mail',
-    emailPlaceholder: 'nume@example.com',
+    emailPlaceholder: 'nume@exemplu.ro',
     submit: 'Trimite-mi un cod',
     or: 'sau',
     providers: { apple: 'Continuă cu Apple', google: 'Continuă cu Google' },

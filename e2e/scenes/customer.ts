@@ -135,7 +135,7 @@ export const scenes: Scene[] = [
     name: 'discover-selected',
     login: 'regular',
     route: 'Discover',
-    interact: pressButton('Show Hala 9 on the map'),
+    interact: pressButton('Hala 9'),
   },
   {
     name: 'discover-location-denied',

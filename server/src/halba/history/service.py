@@ -76,16 +76,11 @@ async def get_session(
 
 async def list_venues(db: AsyncSession, holder: User, page: PageRequest) -> Page[VenueSummary]:
     """List the venues where `holder` has had a session, closed ones included."""
-    # The planner may turn EXISTS into a scan of all the holder's sessions; LIMIT keeps one probe.
-    any_session_id = (
-        select(PourSession.id)
-        .where(PourSession.holder_id == holder.id, PourSession.venue_id == Venue.id)
-        .limit(1)
-        .scalar_subquery()
-    )
+    # A subquery per venue is planned as a table scan when most sessions are at one venue.
+    venue_ids = select(PourSession.venue_id).where(PourSession.holder_id == holder.id).distinct()
     return await fetch_page(
         db,
-        select(Venue).where(any_session_id.is_not(None)),
+        select(Venue).where(Venue.id.in_(venue_ids)),
         page,
         sort_keys=[Venue.name, Venue.id],
         build_item=VenueSummary.from_record,

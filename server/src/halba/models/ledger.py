@@ -39,7 +39,7 @@ class CardTransaction(VenueEntity):
         ),
         CheckConstraint("(type IN ('pour', 'void')) = (pour_id IS NOT NULL)", "pour_id"),
         Index(None, "card_id", "card_generation", "at", "id"),
-        Index(None, "venue_id", "business_date", "id"),
+        Index(None, "venue_id", "business_date", "id", postgresql_include=["amount_minor"]),
         Index(None, "pour_id", "type", unique=True),
         Index(None, "by_user_id", postgresql_where=text("by_user_id IS NOT NULL")),
     )

@@ -858,4 +858,5 @@ def upgrade() -> None:
         "card_transactions",
         ["venue_id", "business_date", "id"],
         unique=False,
+        postgresql_include=["amount_minor"],
     )

@@ -9,7 +9,6 @@ from hypothesis.stateful import (
     RuleBasedStateMachine,
     initialize,
     invariant,
-    precondition,
     rule,
     run_state_machine_as_test,
 )
@@ -29,6 +28,7 @@ CARD_COUNT = 3
 
 CARD_INDEXES = strategies.integers(0, CARD_COUNT - 1)
 AMOUNTS = strategies.integers(1, 3000)
+VOLUMES = strategies.integers(1, 1000)
 REFUND_METHODS = strategies.sampled_from(["cash", "bank_card"])
 LOAD_METHODS = strategies.sampled_from(["cash", "bank_card", "complimentary"])
 
@@ -59,10 +59,11 @@ class LedgerMachine(RuleBasedStateMachine):
         response = self.wait_for(operations.post_to_card(client, card, operation, **body))
         assert response.is_success if is_allowed else response.is_client_error, response.text
 
-    @initialize(amount_minor=AMOUNTS, method=LOAD_METHODS)
-    def load_every_card(self, amount_minor, method):
+    @initialize(amount_minor=AMOUNTS, method=LOAD_METHODS, metered_ml=VOLUMES)
+    def load_and_pour_with_every_card(self, amount_minor, method, metered_ml):
         for index in range(CARD_COUNT):
             self.load_card(index, amount_minor + 1000, method)
+            self.pour_volume(index, metered_ml)
 
     @rule(index=CARD_INDEXES, amount_minor=AMOUNTS, method=LOAD_METHODS)
     def load_card(self, index, amount_minor, method):
@@ -100,7 +101,7 @@ class LedgerMachine(RuleBasedStateMachine):
             is_allowed, index, "return", expectedRefundMinor=refund_minor, paymentMethod=method
         )
 
-    @rule(index=CARD_INDEXES, metered_ml=strategies.integers(1, 1000))
+    @rule(index=CARD_INDEXES, metered_ml=VOLUMES)
     def pour_volume(self, index, metered_ml):
         pour_model = self.model.pour(self.card_models[index], metered_ml)
         authorisation = self.wait_for(self.bar.authorise(self.cards[index]))
@@ -111,7 +112,6 @@ class LedgerMachine(RuleBasedStateMachine):
         pour = self.wait_for(operations.get_latest_pour(self.factory, self.bar))
         self.pours.append((pour, pour_model))
 
-    @precondition(lambda self: self.pours)
     @rule(pour_index=strategies.integers(0, 100))
     def void_pour(self, pour_index):
         pour, pour_model = self.pours[pour_index % len(self.pours)]

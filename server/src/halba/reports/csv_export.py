@@ -86,7 +86,7 @@ async def _fetch_batch(
         period = Period(period.venue_id, after.business_date, period.last_date)
         statement = statement.where(tuple_(*sort_keys) > (after.business_date, after.id))
     rows = await db.execute(statement.where(period.build_contains_transaction()))
-    return [ExportRow(*row) for row in rows]
+    return [ExportRow._make(row) for row in rows]
 
 
 def _build_cells(row: ExportRow, venue: Venue, language: Language) -> list[object]:

@@ -45,7 +45,9 @@ async def fetch_sales_rows(db: AsyncSession, period: Period) -> list[SalesRow]:
         .where(period.build_contains_transaction(), CardTransaction.type == TransactionType.VOID)
         .group_by(CardTransaction.business_date, Pour.product_id)
     )
-    return [SalesRow(*row) for statement in (pours, voids) for row in await db.execute(statement)]
+    return [
+        SalesRow._make(row) for statement in (pours, voids) for row in await db.execute(statement)
+    ]
 
 
 async def group_by_product(db: AsyncSession, rows: Sequence[SalesRow]) -> list[ProductTotals]:

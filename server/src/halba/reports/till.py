@@ -37,7 +37,7 @@ async def fetch_till_rows(db: AsyncSession, period: Period) -> list[TillRow]:
         .group_by(CardTransaction.by_user_id, CardTransaction.type, CardTransaction.payment_method)
         .order_by(CardTransaction.by_user_id)
     )
-    return [TillRow(*row) for row in rows]
+    return [TillRow._make(row) for row in rows]
 
 
 def group_by_payment_method(rows: Sequence[TillRow]) -> list[PaymentMethodTotals]:

@@ -82,6 +82,15 @@ async def test_manager_exports_the_issued_numbers(bar):
     assert response.json() == issued
 
 
+async def test_batch_is_listed_with_its_first_card(bar):
+    first_card, _ = (await issue(bar, 2)).json()["items"]
+
+    response = await bar.manager_client.get(f"/venues/{bar.venue.id}/card-batches")
+
+    [batch] = response.json()["items"]
+    assert (batch["cardCount"], batch["firstCardLast4"]) == (2, first_card["numberLast4"])
+
+
 async def test_export_is_audited(bar, factory):
     batch_id = (await issue(bar, 3)).json()["id"]
 

@@ -73,12 +73,21 @@ async def attach_tag(db: AsyncSession, staff: Staff, card_id: UUID, tag_uid: str
 async def list_batches(
     db: AsyncSession, staff: Staff, page: PageRequest
 ) -> Page[CardBatchResponse]:
+    first_card_last4 = (
+        select(Card.number_last4)
+        .where(Card.batch_id == CardBatch.id)
+        .order_by(Card.id)
+        .limit(1)
+        .scalar_subquery()
+    )
     return await fetch_page(
         db,
-        select(CardBatch).where(CardBatch.venue_id == staff.venue.id),
+        select(CardBatch, first_card_last4).where(CardBatch.venue_id == staff.venue.id),
         page,
         sort_keys=[CardBatch.id],
-        build_item=CardBatchResponse.from_record,
+        build_item=lambda batch, last4: CardBatchResponse.from_record(
+            batch, first_card_last4=last4
+        ),
     )
 
 

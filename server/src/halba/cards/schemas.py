@@ -156,6 +156,7 @@ class IssuedCardBatch(Response):
 class CardBatchResponse(Response):
     id: UUID
     card_count: int
+    first_card_last4: str
     created_at: datetime
 
 

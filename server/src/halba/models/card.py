@@ -45,6 +45,7 @@ class Card(VenueEntity):
             "kind <> 'service' OR (owner_id IS NULL AND balance_minor = 0)", "service_card"
         ),
         Index(None, "owner_id", "venue_id", unique=True, postgresql_where=text("kind = 'virtual'")),
+        Index(None, "batch_id", "id"),
         Index(None, "venue_id", "id"),
         Index(None, "venue_id", "number_last4"),
         Index(None, "venue_id", "owner_id"),
@@ -61,7 +62,7 @@ class Card(VenueEntity):
     number: Mapped[str | None] = mapped_column(unique=True)
     number_last4: Mapped[str]
     tag_uid: Mapped[str | None] = mapped_column(unique=True)
-    batch_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_batches.id"), index=True)
+    batch_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_batches.id"))
     balance_minor: Mapped[int] = mapped_column(BigInteger, default=0)
     complimentary_minor: Mapped[int] = mapped_column(BigInteger, default=0)
     # Incremented when the card is unlinked or returned. Records store it as `card_generation`,

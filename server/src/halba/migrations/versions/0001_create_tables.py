@@ -305,7 +305,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", name=op.f("uq_cards_number")),
         sa.UniqueConstraint("tag_uid", name=op.f("uq_cards_tag_uid")),
     )
-    op.create_index(op.f("ix_cards_batch_id"), "cards", ["batch_id"], unique=False)
+    op.create_index(op.f("ix_cards_batch_id_id"), "cards", ["batch_id", "id"], unique=False)
     op.create_index(
         "ix_cards_holder",
         "cards",

@@ -83,6 +83,17 @@ export const scenes: Scene[] = [
       await page.getByRole('alert').waitFor();
     },
   },
+  {
+    name: 'cards-scan-unknown-tag',
+    ...scan,
+    device: { nfcStatus: 'ready' },
+    async interact(page) {
+      const json = [{ label: 'Wristband', type: 'nfc', value: UNKNOWN_TAG_UID }];
+      await page.route('**/codes', (route) => route.fulfill({ json }));
+      await pressInOrder('Read with NFC')(page);
+      await page.getByText('New tag').waitFor();
+    },
+  },
   { name: 'cards-list', login: 'operator', route: 'Cards' },
   {
     name: 'cards-no-results',
@@ -169,7 +180,7 @@ export const scenes: Scene[] = [
     name: 'cards-batch-export',
     login: 'manager',
     route: 'CardBatches',
-    interact: pressInOrder(/\d+ cards?/),
+    interact: pressInOrder(/\d+ cards/),
   },
   { name: 'cards-service', login: 'manager', route: 'ServiceCards' },
   {

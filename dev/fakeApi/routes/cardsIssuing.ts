@@ -32,6 +32,7 @@ function issueBatch(
     venueId,
     cardCount,
     items,
+    firstCardLast4: requireFound(items[0]).numberLast4,
     createdAt: getTimestampMinutesAgo(),
   };
   cards.unshift(...items);

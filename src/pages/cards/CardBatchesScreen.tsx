@@ -24,6 +24,8 @@ export function CardBatchesScreen() {
   const query = useInfiniteQuery(createCardBatchesQuery(venue.id));
   const exportBatch = useExportCardBatch();
   const [selectedBatch, setSelectedBatch] = useState<CardBatch>();
+  const getTitle = ({ cardCount, firstCardLast4 }: CardBatch) =>
+    t('batches.name', { count: cardCount, last4: firstCardLast4 });
 
   return (
     <Screen title={t('batches.title')} subtitle={t('batches.rowHint')} scroll={false}>
@@ -32,7 +34,7 @@ export function CardBatchesScreen() {
         renderItem={(batch) => (
           <ListRow
             icon={batch.cardCount === 1 ? Card : Cards}
-            title={t('cardCount', { count: batch.cardCount })}
+            title={getTitle(batch)}
             subtitle={format.dateTime(batch.createdAt)}
             onPress={() => setSelectedBatch(batch)}
           />
@@ -46,7 +48,7 @@ export function CardBatchesScreen() {
       <Sheet
         visible={selectedBatch !== undefined}
         onClose={() => setSelectedBatch(undefined)}
-        title={t('cardCount', { count: selectedBatch?.cardCount ?? 0 })}
+        title={selectedBatch ? getTitle(selectedBatch) : ''}
         subtitle={t('batches.audited')}
         footer={
           selectedBatch && (

@@ -40,7 +40,7 @@ test('retrying a transfer after a lost response moves money once', async () => {
 test('a replacement ends on the new card with the balance', async () => {
   const app = await openSelection(/Replace card/);
   app.showCode(CARD_NUMBERS.blank);
-  await screen.findByText(/Card ·· 4242 is blocked/);
+  await screen.findByText(/Card ·· 4242 will be blocked/);
 
   await pressButtons('Replace card');
 

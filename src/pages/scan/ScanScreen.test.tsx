@@ -18,8 +18,7 @@ async function openScanner(api = createFakeApi()) {
 
 async function readUnknownTag() {
   const app = await openScanner();
-  fireEvent.press(screen.getByRole('button', { name: 'Read with NFC' }));
-  await advanceTime();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Read with NFC' })));
   await act(async () => app.device.controls.presentTag(TAG_UID));
   return app;
 }

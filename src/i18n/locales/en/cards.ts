@@ -25,8 +25,6 @@ export const cards = {
     waste: 'Waste',
     cleaning: 'Cleaning',
   },
-  cardCount_one: '{{count}} card',
-  cardCount_other: '{{count}} cards',
   drinkCount_one: '{{count}} drink',
   drinkCount_other: '{{count}} drinks',
   list: {
@@ -91,7 +89,7 @@ export const cards = {
     deduct: 'Deduct',
     addHint: "Added credit is on the house and can't be refunded.",
     available: '{{amount}} available',
-    reasonPlaceholder: 'Foamy pour at tap 4',
+    reasonPlaceholder: 'For example, a foamy pour',
     submit: 'Save adjustment',
     success: 'Balance adjusted',
   },
@@ -120,7 +118,7 @@ export const cards = {
     select: 'Choose the new card',
     source: 'Replaces: {{card}}',
     message:
-      'Card ·· {{oldLast4}} is blocked, and its {{amount}} and its holder move to card ·· {{newLast4}}.',
+      'Card ·· {{oldLast4}} will be blocked. Its {{amount}} and its holder move to card ·· {{newLast4}}.',
     success: 'Card replaced',
   },
   return: {
@@ -206,7 +204,7 @@ export const cards = {
     empty: 'No card to choose yet',
   },
   tag: {
-    select: 'Add the tag to',
+    select: 'Choose its card',
     title: 'Add the tag?',
     message: 'Whoever holds the tag can pour with the balance of card ·· {{last4}}.',
     confirm: 'Add tag',
@@ -240,6 +238,8 @@ export const cards = {
     labelCaption: 'Scan at the tap',
   },
   batches: {
+    name_one: 'Card ·· {{last4}}',
+    name_other: '{{count}} cards',
     title: 'Print again',
     rowHint: 'Labels of cards issued earlier',
     emptyTitle: 'No cards issued yet',

@@ -3,7 +3,7 @@ export const cards = {
   kinds: {
     virtual: 'Card virtual ·· {{last4}}',
     physical: 'Card ·· {{last4}}',
-    service: 'Card de serviciu ·· {{last4}}',
+    service: 'Serviciu ·· {{last4}}',
   },
   statuses: {
     active: 'Activ',
@@ -25,9 +25,6 @@ export const cards = {
     waste: 'Pierderi',
     cleaning: 'Curățare',
   },
-  cardCount_one: 'Un card',
-  cardCount_few: '{{count}} carduri',
-  cardCount_other: '{{count}} de carduri',
   drinkCount_one: 'o băutură',
   drinkCount_few: '{{count}} băuturi',
   drinkCount_other: '{{count}} de băuturi',
@@ -94,7 +91,7 @@ export const cards = {
     deduct: 'Scade',
     addHint: 'Creditul adăugat este din partea casei și nu se rambursează.',
     available: '{{amount}} disponibil',
-    reasonPlaceholder: 'Prea multă spumă la robinetul 4',
+    reasonPlaceholder: 'De exemplu, prea multă spumă',
     submit: 'Salvează ajustarea',
     success: 'Soldul a fost ajustat',
   },
@@ -163,7 +160,7 @@ export const cards = {
     menuHint: 'Scoate cardul din contul titularului',
     title: 'Dezasociezi cardul?',
     message:
-      'Cardul iese din contul {{name}}, iar sesiunea se închide. Soldul de {{amount}} rămâne pe card, pentru cine îl are.',
+      'Cardul iese din contul clientului {{name}}, iar sesiunea se închide. Soldul de {{amount}} rămâne pe card, pentru cine îl are.',
     confirm: 'Dezasociază cardul',
     success: 'Cardul a fost dezasociat',
   },
@@ -209,7 +206,7 @@ export const cards = {
     empty: 'Încă nu ai ce card să alegi',
   },
   tag: {
-    select: 'Adaugă eticheta la',
+    select: 'Alege cardul',
     title: 'Adaugi eticheta?',
     message: 'Cine are eticheta poate turna din soldul cardului ·· {{last4}}.',
     confirm: 'Adaugă eticheta',
@@ -246,6 +243,9 @@ export const cards = {
     labelCaption: 'Scanează la robinet',
   },
   batches: {
+    name_one: 'Card ·· {{last4}}',
+    name_few: '{{count}} carduri',
+    name_other: '{{count}} de carduri',
     title: 'Retipărește',
     rowHint: 'Etichetele cardurilor emise anterior',
     emptyTitle: 'Încă nu ai emis carduri',

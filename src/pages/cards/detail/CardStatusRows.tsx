@@ -58,11 +58,12 @@ export function CardStatusRows({ card, onOpenSheet }: CardStatusRowsProps) {
   const { t } = useTranslation(['cards', 'common']);
   const { formatMoney } = useCardLabels();
   const navigation = useAppNavigation();
+  const isActive = card.status === 'active';
   const ageStatus = card.ageVerification?.status ?? 'none';
 
   return (
     <RowGroup>
-      {card.ageCheckRequired && ageStatus !== 'verified' && (
+      {isActive && card.ageCheckRequired && ageStatus !== 'verified' && (
         <ListRow
           icon={Personalcard}
           tone={ageStatus === 'revoked' ? 'danger' : 'warning'}
@@ -80,7 +81,7 @@ export function CardStatusRows({ card, onOpenSheet }: CardStatusRowsProps) {
           onPress={() => onOpenSheet('release')}
         />
       )}
-      {card.drinkAllowance && (
+      {isActive && card.drinkAllowance && (
         <DrinkAllowanceRow
           allowance={card.drinkAllowance}
           onExtend={() => onOpenSheet('drinkLimit')}

@@ -18,6 +18,8 @@ export function useCardDetail(cardId: string) {
   const transactionsQuery = useInfiniteQuery({
     ...createStaffTransactionsQuery(cardId),
     refetchInterval,
+    // Cached rows could be those of a guest who has returned the card since.
+    gcTime: 0,
   });
   useRefetchOnFocus(cardQuery);
 

@@ -19,7 +19,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useIssueCards, type IssuedCardBatch } from '../../../services/cards';
 
 const MAX_BATCH_SIZE = 500;
-const PRESETS = ['1', '10', '50', '100'].map((value) => ({ value, label: value }));
+const PRESETS = ['1', '10', '50'].map((value) => ({ value, label: value }));
 const schema = object({ cardCount: createNumberRule({ min: 1, max: MAX_BATCH_SIZE }) });
 
 function ManagerLinks() {

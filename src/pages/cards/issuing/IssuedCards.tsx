@@ -28,7 +28,13 @@ function CardLabel({ cardNumber }: { cardNumber: string }) {
           backgroundColor={colors.qrBackground}
         />
       </View>
-      <Text variant="heading" tabular selectable className="text-center">
+      <Text
+        variant="section"
+        tabular
+        selectable
+        className="text-center"
+        style={{ letterSpacing: 1.5 }}
+      >
         {formatCardNumber(cardNumber)}
       </Text>
     </>

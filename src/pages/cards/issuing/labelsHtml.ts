@@ -17,7 +17,8 @@ const STYLE = `
   article { display: flex; align-items: center; padding: 0 2mm; overflow: hidden }
   svg { flex: none; width: 31mm; height: 31mm }
   div { min-width: 0 }
-  h1 { margin: 0; max-height: 12mm; overflow: hidden; overflow-wrap: anywhere;
+  h1 { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3;
+    margin: 0; overflow: hidden; overflow-wrap: anywhere;
     font-size: 3.3mm; line-height: 4mm }
   p { margin: 1mm 0 2mm; font-size: 2.6mm }
   code { display: block; width: 10ch; font: bold 4mm/4.8mm Menlo, monospace }

@@ -28,7 +28,10 @@ function TransferSheet({ card, target, ...sheet }: CardSheetProps & { target: Ca
       transfer.mutateAsync({ targetCardId: target.id, amountMinor, idempotencyKey }),
     successMessage: (_card, values) =>
       t('transfer.success', { amount: formatMoney(values.amountMinor) }),
-    onSuccess: () => navigation.goBack(),
+    onSuccess() {
+      sheet.onClose();
+      navigation.goBack();
+    },
   });
   const amountMinor = parseAmountUpTo(form.values.amountMinor, card.availableMinor);
 

@@ -24,7 +24,7 @@ export function LargeAmountField<Values extends { amountMinor: string }>({
   return (
     <View className="items-center gap-1 pb-1">
       <View className="max-w-full flex-row items-baseline gap-1">
-        <View className="shrink">
+        <View className="shrink border-b-2 border-border">
           {/* An invisible copy of the text gives the input its width. */}
           <Text
             aria-hidden

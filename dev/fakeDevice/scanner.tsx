@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     backgroundColor: palettes.light.foam,
   },
-  label: { color: palettes.light.ink, fontSize: 13, fontWeight: '600', textAlign: 'center' },
+  label: { color: palettes.light.inverse, fontSize: 13, fontWeight: '600', textAlign: 'center' },
 });

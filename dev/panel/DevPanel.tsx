@@ -30,9 +30,9 @@ export function DevPanel({ tools }: { tools: DevTools }) {
         <PressableScale
           aria-label="Dev"
           onPress={() => setIsOpen(true)}
-          className="h-14 w-5 items-center justify-center rounded-l-icon bg-ink"
+          className="h-14 w-5 items-center justify-center rounded-l-icon bg-inverse"
         >
-          <Text variant="caption" color="onInk" className="text-center">
+          <Text variant="caption" color="onInverse" className="text-center">
             {'D\ne\nv'}
           </Text>
         </PressableScale>

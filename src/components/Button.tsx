@@ -18,7 +18,7 @@ const VARIANTS = {
   surface: { background: 'surface', foreground: 'text' },
   danger: { background: 'danger', foreground: 'onDanger' },
   dangerSoft: { background: 'dangerSoft', foreground: 'danger' },
-  ink: { background: 'ink', foreground: 'onInk' },
+  inverse: { background: 'inverse', foreground: 'onInverse' },
   text: { background: undefined, foreground: 'accentText' },
 } satisfies Record<string, { background?: ColorToken; foreground: ColorToken }>;
 
@@ -91,7 +91,7 @@ export function Button({
         )}
       </View>
       {arrow && (
-        <View className="-mr-1.5 size-[34px] items-center justify-center rounded-icon bg-ink-highlight">
+        <View className="-mr-1.5 size-[34px] items-center justify-center rounded-icon bg-inverse-highlight">
           <Icon icon={ArrowRight2} size={16} color={foreground} />
         </View>
       )}

@@ -4,7 +4,7 @@ import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg
 import { gradients, palettes } from '../theme/colors';
 import { MUG_BODY_PATH, MUG_FOAM_PATH } from '../theme/mugPaths';
 
-const { ink, foam } = palettes.light;
+const { inverse, foam } = palettes.light;
 
 function MugShape({ color }: { color: string }) {
   return (
@@ -16,7 +16,7 @@ function MugShape({ color }: { color: string }) {
 }
 
 /** The mug without its tile. Decorative. */
-export function Mug({ size, color = ink }: { size: number; color?: string }) {
+export function Mug({ size, color = inverse }: { size: number; color?: string }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>
       <MugShape color={color} />
@@ -39,7 +39,7 @@ export function Logo({ size }: { size: number }) {
       </Defs>
       <Rect width={84} height={84} rx={22} fill={`url(#${gradientId})`} />
       <G transform="translate(19 18)">
-        <MugShape color={ink} />
+        <MugShape color={inverse} />
       </G>
     </Svg>
   );

@@ -4,7 +4,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../theme/ThemeProvider';
 
-/** The background colour with a warm glow in the top right corner. */
+/** The background colour with a radial gradient in the top right corner. */
 export function ScreenBackground({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const gradientId = useId();
@@ -13,7 +13,7 @@ export function ScreenBackground({ children }: PropsWithChildren) {
       <Svg style={StyleSheet.absoluteFill} width="100%" height={420} aria-hidden>
         <Defs>
           <RadialGradient id={gradientId} cx="90%" cy="0%" r="90%" fx="90%" fy="0%">
-            <Stop offset={0} stopColor={colors.backgroundGlow} />
+            <Stop offset={0} stopColor={colors.backgroundGradient} />
             <Stop offset={1} stopColor={colors.background} />
           </RadialGradient>
         </Defs>

@@ -21,9 +21,9 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
       <Icon
         icon={isError ? CloseCircle : TickCircle}
         variant="Bold"
-        color={isError ? 'onDanger' : 'onInkAccent'}
+        color={isError ? 'onDanger' : 'onInverseAccent'}
       />
-      <Text variant="rowTitle" color={isError ? 'onDanger' : 'onInk'} className="shrink">
+      <Text variant="rowTitle" color={isError ? 'onDanger' : 'onInverse'} className="shrink">
         {text1}
       </Text>
     </View>

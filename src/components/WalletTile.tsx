@@ -31,7 +31,7 @@ function Bubbles({ opacity }: { opacity: number }) {
   return (
     <View className="absolute bottom-0 right-0">
       <Svg width={160} height={196} aria-hidden>
-        <G fill={colors.onInk} opacity={opacity}>
+        <G fill={colors.onInverse} opacity={opacity}>
           <Circle cx={60} cy={150} r={46} />
           <Circle cx={122} cy={96} r={26} />
           <Circle cx={32} cy={78} r={7} />
@@ -54,7 +54,7 @@ export function WalletTile({
 }: WalletTileProps) {
   const { colors } = useTheme();
   const isAmber = variant === 'amber';
-  const color = isAmber ? 'onAccent' : 'onInk';
+  const color = isAmber ? 'onAccent' : 'onInverse';
 
   const tile = (
     <View className="rounded-card" style={isAmber && { boxShadow: shadows.amber }}>

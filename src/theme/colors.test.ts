@@ -19,17 +19,17 @@ const TEXT_TOKENS = ['text', 'textSecondary', 'accentText', 'success', 'warning'
 const TOKEN_PAIRS = [
   ...TEXT_TOKENS.flatMap((text) => ['background', 'surface', 'field'].map((base) => [text, base])),
   ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
-  ['text', 'backgroundGlow'],
-  ['textSecondary', 'backgroundGlow'],
+  ['text', 'backgroundGradient'],
+  ['textSecondary', 'backgroundGradient'],
   ['textSecondary', 'border'],
   ['text', 'segment'],
   ['onPrimary', 'primary'],
   ['onAccent', 'accent'],
   ['onDanger', 'danger'],
-  ['onInk', 'ink'],
-  ['onInk', 'tabBar'],
-  ['onInkSecondary', 'tabBar'],
-  ['onInkAccent', 'tabBar'],
+  ['onInverse', 'inverse'],
+  ['onInverse', 'tabBar'],
+  ['onInverseSecondary', 'tabBar'],
+  ['onInverseAccent', 'tabBar'],
   ['qrForeground', 'qrBackground'],
 ];
 
@@ -42,7 +42,7 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, palette) => 
 
   test.each([
     ['onAccent', 'amber'],
-    ['onInk', 'dark'],
+    ['onInverse', 'dark'],
   ])('%s has AA contrast on every stop of the %s gradient', (foreground, gradient) => {
     const contrasts = gradients[gradient].map((stop) => getContrast(palette[foreground], stop));
 

@@ -50,11 +50,11 @@ function LiveCamera(handlers: CameraHandlers) {
       <PressableScale
         aria-label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
         onPress={() => setIsTorchOn(!isTorchOn)}
-        className={`absolute right-2 top-2 size-11 items-center justify-center rounded-full ${isTorchOn ? 'bg-accent' : 'bg-ink'}`}
+        className={`absolute right-2 top-2 size-11 items-center justify-center rounded-full ${isTorchOn ? 'bg-accent' : 'bg-inverse'}`}
       >
         <Icon
           icon={Flash}
-          color={isTorchOn ? 'onAccent' : 'onInk'}
+          color={isTorchOn ? 'onAccent' : 'onInverse'}
           variant={isTorchOn ? 'Bold' : 'Linear'}
         />
       </PressableScale>
@@ -72,12 +72,12 @@ export function Viewfinder({ isCameraOn, isBusy, hint, ...handlers }: Viewfinder
   const { colors } = useTheme();
   return (
     <View className="overflow-hidden rounded-card bg-tab-bar">
-      <View className="aspect-square w-full overflow-hidden bg-ink">
+      <View className="aspect-square w-full overflow-hidden bg-inverse">
         {isCameraOn ? <LiveCamera {...handlers} /> : <TargetOverlay />}
       </View>
       <View className="min-h-12 flex-row items-center justify-center gap-2 px-4 py-2">
         {isBusy && <ActivityIndicator size={16} color={colors.accent} />}
-        <Text variant="label" color="onInk" className="shrink text-center">
+        <Text variant="label" color="onInverse" className="shrink text-center">
           {hint}
         </Text>
       </View>

@@ -18,7 +18,7 @@ export function BalanceTile({ totals }: { totals: CurrencyTotal[] }) {
   const codeButton = (
     <Button
       size="small"
-      variant="ink"
+      variant="inverse"
       icon={ScanBarcode}
       label={t('showCode')}
       onPress={() => openTab('VirtualCard')}

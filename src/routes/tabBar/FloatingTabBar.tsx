@@ -94,7 +94,7 @@ export function FloatingTabBar({ state, navigation, isCompact }: FloatingTabBarP
                 width: tabWidth,
                 height: '100%',
                 borderRadius: layout.tabBarHeight / 2,
-                backgroundColor: colors.inkHighlight,
+                backgroundColor: colors.inverseHighlight,
               },
               indicatorStyle,
             ]}

@@ -17,7 +17,7 @@ interface TabButtonProps {
 export function TabButton({ name, isSelected, isLabelVisible = true, onPress }: TabButtonProps) {
   const { t } = useTranslation('navigation');
   const isNarrow = useIsNarrowWindow();
-  const color = isSelected ? 'onInkAccent' : 'onInkSecondary';
+  const color = isSelected ? 'onInverseAccent' : 'onInverseSecondary';
   return (
     <PressableScale
       role="tab"

@@ -165,6 +165,8 @@ READ_TAP = (
     .outerjoin(Keg, and_(Keg.tap_id == Tap.id, Keg.status != KegStatus.EMPTY))
     .outerjoin(Product, Product.id == Keg.product_id)
     .where(Tap.station_id == bindparam("station_id"), Tap.number == bindparam("tap_number"))
+    # Without it PostgreSQL overestimates the rows, and plans the statement again for each request.
+    .limit(1)
 )
 
 # Serialises the authorisations of one owner's cards. It is taken after the card's row lock.

@@ -854,9 +854,17 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_index(
+        "ix_card_transactions_staff",
+        "card_transactions",
+        ["venue_id", "business_date"],
+        unique=False,
+        postgresql_include=["type", "by_user_id", "payment_method", "amount_minor"],
+        postgresql_where=sa.text("type <> 'pour'"),
+    )
+    op.create_index(
         op.f("ix_card_transactions_venue_id_business_date_id"),
         "card_transactions",
         ["venue_id", "business_date", "id"],
         unique=False,
-        postgresql_include=["amount_minor"],
+        postgresql_include=["type", "amount_minor"],
     )

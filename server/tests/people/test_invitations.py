@@ -7,7 +7,7 @@ from pydantic import AnyUrl
 from halba.core.localization import Language
 from halba.models.audit import AuditAction, AuditEntry
 from halba.models.membership import Invitation, Membership
-from halba.people.invitations import RECIPIENT_LIMIT, VENUE_LIMIT
+from halba.people.invitation_mail import RECIPIENT_LIMIT, VENUE_LIMIT
 from halba.people.tasks import JOBS
 from tests.support.ports import find_free_port
 

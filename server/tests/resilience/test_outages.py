@@ -1,5 +1,6 @@
 import asyncio
 
+import aiosmtplib
 import pytest
 from sqlalchemy import make_url, select, text
 
@@ -137,3 +138,18 @@ async def test_invitation_in_an_smtp_outage_is_not_stored(bar, factory, smtp_pro
 
     assert get_outcome(response) == UNAVAILABLE
     assert await factory.count_rows(Invitation) == 0
+
+
+async def test_invitation_holds_no_database_connection_while_it_sends(app, bar, monkeypatch):
+    connection_counts = []
+
+    async def count_connections(*_arguments, **_options):
+        connection_counts.append(app.state.engine.pool.checkedout())
+
+    monkeypatch.setattr(aiosmtplib, "send", count_connections)
+
+    await bar.manager_client.post(
+        f"/venues/{bar.venue.id}/invitations", json={"email": "ana@example.com", "role": "operator"}
+    )
+
+    assert connection_counts == [0]

@@ -13,9 +13,9 @@ from halba.auth.schemas import SignInResult
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.localization import Language, Message
-from halba.core.mail import send_mail
 from halba.core.settings import Settings
 from halba.models.auth import SignInCode
+from halba.rate_limits.mail import send_limited_mail
 from halba.rate_limits.service import RateLimit, count_attempt, discount_attempt
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -47,27 +47,16 @@ async def send_code(
     db: AsyncSession, settings: Settings, *, email: str, ip_address: str, language: Language
 ) -> None:
     """Email a new code, which replaces the previous one. A failed delivery changes nothing."""
-    limits = [(CODES_PER_EMAIL, email), (CODES_PER_IP_ADDRESS, ip_address)]
-    for limit, subject in limits:
-        await count_attempt(db, limit, subject)
-    # Releases the counters' row locks and the connection for the duration of the SMTP exchange.
-    await db.commit()
-
     code = f"{secrets.randbelow(10**6):06}"
     body = EMAIL_BODY.format(code=code, minutes=CODE_LIFETIME // timedelta(minutes=1))
-    try:
-        await send_mail(
-            settings,
-            recipient=email,
-            subject=EMAIL_SUBJECT.translate(language),
-            body=body.translate(language),
-        )
-    except DomainError as error:
-        if error.code == ErrorCode.SERVICE_UNAVAILABLE:
-            for limit, subject in limits:
-                await discount_attempt(db, limit, subject)
-            await db.commit()
-        raise
+    await send_limited_mail(
+        db,
+        settings,
+        [(CODES_PER_EMAIL, email), (CODES_PER_IP_ADDRESS, ip_address)],
+        recipient=email,
+        subject=EMAIL_SUBJECT.translate(language),
+        body=body.translate(language),
+    )
     await _store_code(db, settings, email, code)
 
 

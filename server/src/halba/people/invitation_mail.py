@@ -1,14 +1,20 @@
 """The email that announces an invitation."""
 
+from datetime import timedelta
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.core.localization import Language, Message
-from halba.core.mail import send_mail
 from halba.core.settings import Settings
-from halba.models.membership import Invitation, Role
+from halba.models.membership import Role
 from halba.models.user import User
+from halba.rate_limits.mail import send_limited_mail
+from halba.rate_limits.service import RateLimit
 from halba.venues.access import Staff
+
+VENUE_LIMIT = RateLimit("invitation_by_venue", 100, timedelta(days=1))
+RECIPIENT_LIMIT = RateLimit("invitation_by_venue_and_recipient", 5, timedelta(days=1))
 
 SUBJECT = Message(
     en="Join the team at {venue_name} on Halba", ro="Alătură-te echipei {venue_name} în Halba"
@@ -37,22 +43,25 @@ async def send_invitation_mail(
     db: AsyncSession,
     settings: Settings,
     sender: Staff,
-    invitation: Invitation,
+    email: str,
+    role: Role,
     fallback_language: Language,
 ) -> None:
     """Write in the recipient's language, or in `fallback_language` if they have no account."""
-    account_language = await db.scalar(select(User.locale).where(User.email == invitation.email))
+    account_language = await db.scalar(select(User.locale).where(User.email == email))
     language = account_language or fallback_language
     body = BODY.format(
         sender_name=sender.user.display_name or sender.user.email,
         venue_name=sender.venue.name,
         city=sender.venue.city,
-        role=ROLE_NAMES[invitation.role].translate(language),
-        email=invitation.email,
+        role=ROLE_NAMES[role].translate(language),
+        email=email,
     )
-    await send_mail(
+    await send_limited_mail(
+        db,
         settings,
-        recipient=invitation.email,
+        [(VENUE_LIMIT, str(sender.venue.id)), (RECIPIENT_LIMIT, f"{sender.venue.id}:{email}")],
+        recipient=email,
         subject=SUBJECT.format(venue_name=sender.venue.name).translate(language),
         body=body.translate(language),
     )

@@ -19,12 +19,9 @@ from halba.models.user import User
 from halba.people.invitation_mail import send_invitation_mail
 from halba.people.memberships import lock_venue
 from halba.people.schemas import InvitationCreate, InvitationResponse, MembershipResponse
-from halba.rate_limits.service import RateLimit, count_attempt
 from halba.venues.access import Staff, get_venue_record
 
 VALIDITY_PERIOD = timedelta(days=7)
-VENUE_LIMIT = RateLimit("invitation_by_venue", 100, timedelta(days=1))
-RECIPIENT_LIMIT = RateLimit("invitation_by_venue_and_recipient", 5, timedelta(days=1))
 
 ALREADY_MEMBER = Message(
     en="This person is already on the team.", ro="Această persoană face deja parte din echipă."
@@ -56,7 +53,7 @@ async def create_invitation(
     """Invite `body.email`, replacing the role and expiry of its earlier invitation."""
     if await _find_membership(db, manager.venue.id, body.email) is not None:
         raise FieldError("email", ALREADY_MEMBER)
-    await _count_mail(db, manager, body.email)
+    await send_invitation_mail(db, settings, manager, body.email, body.role, language)
     terms = {"role": body.role, "expires_at": get_current_time() + VALIDITY_PERIOD}
     result = await db.scalars(
         insert(Invitation)
@@ -68,7 +65,6 @@ async def create_invitation(
     record_audit_entry(
         db, manager, AuditAction.MEMBER_INVITED, changes=[Change("role", None, body.role)]
     )
-    await send_invitation_mail(db, settings, manager, invitation, language)
     return _build_response(invitation)
 
 
@@ -76,11 +72,9 @@ async def resend_invitation(
     db: AsyncSession, settings: Settings, manager: Staff, invitation_id: UUID, language: Language
 ) -> InvitationResponse:
     invitation = await get_venue_record(db, manager, Invitation, invitation_id)
-    # The counters are locked before the invitation, in the same order as when inviting.
-    await _count_mail(db, manager, invitation.email)
+    await send_invitation_mail(db, settings, manager, invitation.email, invitation.role, language)
     invitation = await get_venue_record(db, manager, Invitation, invitation_id, lock=True)
     invitation.expires_at = get_current_time() + VALIDITY_PERIOD
-    await send_invitation_mail(db, settings, manager, invitation, language)
     return _build_response(invitation)
 
 
@@ -136,11 +130,6 @@ async def _find_membership(db: AsyncSession, venue_id: UUID, email: str) -> Memb
     return await db.scalar(
         select(Membership).join(User).where(Membership.venue_id == venue_id, User.email == email)
     )
-
-
-async def _count_mail(db: AsyncSession, manager: Staff, email: str) -> None:
-    await count_attempt(db, VENUE_LIMIT, str(manager.venue.id))
-    await count_attempt(db, RECIPIENT_LIMIT, f"{manager.venue.id}:{email}")
 
 
 def _is_expired(invitation: Invitation) -> bool:

@@ -39,7 +39,15 @@ class CardTransaction(VenueEntity):
         ),
         CheckConstraint("(type IN ('pour', 'void')) = (pour_id IS NOT NULL)", "pour_id"),
         Index(None, "card_id", "card_generation", "at", "id"),
-        Index(None, "venue_id", "business_date", "id", postgresql_include=["amount_minor"]),
+        # Reports sum from these two alone, because a venue's rows lie scattered in the table.
+        Index(None, "venue_id", "business_date", "id", postgresql_include=["type", "amount_minor"]),
+        Index(
+            "ix_card_transactions_staff",
+            "venue_id",
+            "business_date",
+            postgresql_include=["type", "by_user_id", "payment_method", "amount_minor"],
+            postgresql_where=text("type <> 'pour'"),
+        ),
         Index(None, "pour_id", "type", unique=True),
         Index(None, "by_user_id", postgresql_where=text("by_user_id IS NOT NULL")),
     )

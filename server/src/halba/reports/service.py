@@ -1,5 +1,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from halba.core.database import force_custom_plans
 from halba.models.ledger import TransactionType
 from halba.models.venue import Venue
 from halba.reports import ledger_totals, sales, till
@@ -9,6 +10,7 @@ from halba.reports.schemas import ReportSummary
 
 async def build_summary(db: AsyncSession, venue: Venue, period: Period) -> ReportSummary:
     await _begin_snapshot(db)
+    await force_custom_plans(db)
     amounts = await ledger_totals.sum_amounts_by_type(db, period)
     closing_liability_minor = await ledger_totals.get_closing_liability(db, period)
     till_rows = await till.fetch_till_rows(db, period)

@@ -12,6 +12,7 @@ import { ProfileContext } from '../hooks/useProfile';
 import { useAppSelector } from '../redux/store';
 import { profileQuery } from '../services/account';
 import { signOut } from '../services/authSession';
+import { useLocaleSync } from './useLocaleSync';
 
 /** Provides the profile and the selected membership. Signed in, it waits for the profile. */
 export function SessionGate({ children }: PropsWithChildren) {
@@ -29,6 +30,7 @@ export function SessionGate({ children }: PropsWithChildren) {
   useEffect(() => {
     if (userId) identifyUser(userId);
   }, [userId]);
+  useLocaleSync(profile);
 
   if (isSignedIn && !profile) {
     return (

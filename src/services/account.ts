@@ -1,9 +1,10 @@
 import { queryOptions, useMutation } from '@tanstack/react-query';
 
 import { closeAuthSession } from '../api/authSession';
+import { fetchAllPages } from '../api/fetchAllPages';
 import { persistedQuery, PROFILE_QUERY_KEY, queryClient } from '../api/queryClient';
 import { request } from '../api/request';
-import type { Schemas } from '../api/types';
+import type { Profile, Schemas } from '../api/types';
 
 /** Years of pours make several megabytes. */
 const EXPORT_TIMEOUT_MS = 60_000;
@@ -19,13 +20,7 @@ export const remainingBalancesQuery = queryOptions({
   queryKey: ['remainingBalances'],
   gcTime: 0,
   async queryFn({ signal }) {
-    const cards: Schemas['CardResponse'][] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await request('get', '/me/cards', { query: { cursor }, signal });
-      cards.push(...page.items);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    const cards = await fetchAllPages((query) => request('get', '/me/cards', { query, signal }));
     return cards.filter(({ balanceMinor }) => balanceMinor > 0);
   },
 });
@@ -34,6 +29,18 @@ export const useUpdateProfile = () =>
   useMutation({
     mutationFn: (body: Schemas['ProfileUpdate']) => request('patch', '/me', { body }),
     onSuccess: (profile) => queryClient.setQueryData(profileQuery.queryKey, profile),
+  });
+
+/** Runs in the background, so it caches only the locale: the rest may be older than the cache. */
+export const useUpdateLocale = () =>
+  useMutation({
+    mutationFn: (locale: Profile['locale']) => request('patch', '/me', { body: { locale } }),
+    onSuccess: ({ locale }) =>
+      queryClient.setQueryData(
+        profileQuery.queryKey,
+        (profile) => profile && { ...profile, locale },
+      ),
+    meta: { skipInvalidation: true },
   });
 
 export const fetchAccountExport = () =>

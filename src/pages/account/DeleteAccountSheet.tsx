@@ -3,18 +3,10 @@ import { object, string } from 'yup';
 
 import { FormTextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
+import { createSearchKey } from '../../domain/searchKey';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { deleteAccount } from '../../services/account';
-
-/** Drops case, diacritics and surrounding spaces, which depend on the keyboard. */
-function normalizeWord(word: string): string {
-  return word
-    .trim()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 export function DeleteAccountSheet(sheet: { visible: boolean; onClose: () => void }) {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
@@ -26,7 +18,7 @@ export function DeleteAccountSheet(sheet: { visible: boolean; onClose: () => voi
       confirmation: string().test(
         'word',
         t('confirmationError', { word }),
-        (text = '') => normalizeWord(text) === normalizeWord(word),
+        (text = '') => createSearchKey(text) === createSearchKey(word),
       ),
     }),
     onSubmit: deleteAccount,

@@ -1,5 +1,4 @@
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconSquare } from '../../components/IconSquare';
@@ -9,13 +8,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { OptionRows } from '../../components/sheets/OptionSheet';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useProfile } from '../../hooks/useProfile';
 import { resolveLanguage, type Language } from '../../i18n/i18n';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { languageSelected, type Preferences } from '../../redux/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/store';
-import { useUpdateProfile } from '../../services/account';
 
 function createLanguageOption(language: Language): Option<Language> {
   return {
@@ -31,22 +27,11 @@ function createLanguageOption(language: Language): Option<Language> {
   };
 }
 
-/** Saves `language` as the profile's locale, which the server uses for emails. */
-function useSaveLocale(language: Language) {
-  const { locale } = useProfile();
-  const isOnline = useIsOnline();
-  const { mutate } = useUpdateProfile();
-  useEffect(() => {
-    if (isOnline && locale !== language) mutate({ locale: language });
-  }, [isOnline, locale, language, mutate]);
-}
-
 export function LanguageSection() {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const preference = useAppSelector((state) => state.preferences.language);
   const deviceLanguageCodes = useDevice().localization.getLanguageCodes();
-  useSaveLocale(resolveLanguage(preference, deviceLanguageCodes));
 
   const options: Option<Preferences['language']>[] = [
     {

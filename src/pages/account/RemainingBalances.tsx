@@ -10,26 +10,27 @@ import { useFormat } from '../../hooks/useFormat';
 import type { MyCard } from '../../services/wallet';
 
 export function RemainingBalances({ cards }: { cards: MyCard[] }) {
-  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const { t } = useTranslation(['account', 'cards']);
   const format = useFormat();
-  if (cards.length === 0)
-    return <Notice tone="success" icon={TickCircle} message={t('noBalance')} />;
+  if (cards.length === 0) {
+    return <Notice tone="success" icon={TickCircle} message={t('deletion.noBalance')} />;
+  }
 
   return (
     <>
-      <SectionHeader title={t('balances')} />
+      <SectionHeader title={t('deletion.balances')} />
       <RowGroup>
-        {cards.map(({ id, venue, numberLast4, balanceMinor }) => (
+        {cards.map(({ id, kind, venue, numberLast4, balanceMinor }) => (
           <ListRow
             key={id}
             icon={Cards}
             title={venue.name}
-            subtitle={t('card', { last4: numberLast4 })}
+            subtitle={t(`cards:kinds.${kind}`, { last4: numberLast4 })}
             value={format.money(balanceMinor, venue.currency)}
           />
         ))}
       </RowGroup>
-      <Notice message={t('balancesNotice')} />
+      <Notice message={t('deletion.balancesNotice')} />
     </>
   );
 }

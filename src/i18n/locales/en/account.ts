@@ -74,7 +74,7 @@ export const account = {
       },
       phone: {
         title: 'On this phone',
-        text: 'A copy of your profile, cards and history, so that you can see them offline.',
+        text: 'A copy of your profile, cards, history and age checks, so that you can see them offline.',
         retention: 'Until you sign out',
       },
       deletion: {
@@ -89,7 +89,6 @@ export const account = {
     balances: 'Money left on your cards',
     balancesNotice:
       "Spend it or ask the venue for a refund first. Deleting your account doesn't pay it back.",
-    card: 'Card ·· {{last4}}',
     noBalance: 'There is no money left on your cards.',
     consequences: 'What happens',
     steps: {

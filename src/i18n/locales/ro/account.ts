@@ -16,11 +16,11 @@ export const account = {
     title: 'Folosește Halba ca',
     customer: 'Client',
     customerDescription: 'Codul, cardurile și turnările tale',
-    staff: 'Personal',
+    staff: 'Angajat',
     venues: 'Localurile tale',
     venuesDescription: 'Treci la alt local',
     invitationsDescription: 'Te așteaptă un loc în echipă',
-    invitationCount_one: 'o invitație',
+    invitationCount_one: 'O invitație',
     invitationCount_few: '{{count}} invitații',
     invitationCount_other: '{{count}} de invitații',
   },
@@ -64,7 +64,7 @@ export const account = {
       },
       location: {
         title: 'Locația ta',
-        text: 'O folosim doar ca să ordonăm localurile după distanță și să te arătăm pe harta afișată de serviciul de hărți al telefonului.',
+        text: 'O folosim doar ca să ordonăm localurile după distanță și să-ți arătăm unde ești. Harta este afișată de serviciul de hărți al telefonului.',
         retention: 'Nu o salvăm niciodată',
       },
       signIn: {
@@ -74,7 +74,7 @@ export const account = {
       },
       phone: {
         title: 'Pe acest telefon',
-        text: 'O copie a profilului, a cardurilor și a istoricului, ca să le vezi și fără internet.',
+        text: 'O copie a profilului, a cardurilor, a istoricului și a verificărilor, ca să le vezi și fără internet.',
         retention: 'Până te deconectezi',
       },
       deletion: {
@@ -89,7 +89,6 @@ export const account = {
     balances: 'Bani rămași pe carduri',
     balancesNotice:
       'Folosește-i sau cere mai întâi localului să ți-i restituie. Nu îi primești înapoi prin ștergerea contului.',
-    card: 'Card ·· {{last4}}',
     noBalance: 'Nu mai ai bani pe carduri.',
     consequences: 'Ce se întâmplă',
     steps: {

@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
 
-import { createPagedQuery } from '../api/queryClient';
+import { createPagedQuery, queryClient } from '../api/queryClient';
 import type { Page } from '../api/types';
 
 const REFETCHED_PAGE_COUNT = 3;
@@ -15,7 +15,7 @@ function alignPageEnd<TPage extends RecordPage>(page: TPage, cachedPage: TPage):
 }
 
 /**
- * A paged query for a newest-first list whose old records do not change. React Query refetches
+ * A paged query for a newest-first list whose old records rarely change. React Query refetches
  * every loaded page; this one requests only the newest pages and takes the rest from the cache.
  */
 export function createAppendOnlyQuery<TPage extends RecordPage>(
@@ -41,4 +41,24 @@ export function createAppendOnlyQuery<TPage extends RecordPage>(
   }
 
   return { ...createPagedQuery(queryKey, fetchPage), queryFn: getPage };
+}
+
+/**
+ * Discards the pages that a refetch would take from the cache, so that scrolling requests them
+ * again. Call it on pull to refresh, when the list is at its top.
+ */
+export async function discardOlderPages(queryKey: QueryKey): Promise<void> {
+  const { data, dataUpdatedAt } =
+    queryClient.getQueryState<InfiniteData<RecordPage>>(queryKey) ?? {};
+  if (!data || data.pages.length <= REFETCHED_PAGE_COUNT) return;
+  queryClient.setQueryData(
+    queryKey,
+    {
+      pages: data.pages.slice(0, REFETCHED_PAGE_COUNT),
+      pageParams: data.pageParams.slice(0, REFETCHED_PAGE_COUNT),
+    },
+    { updatedAt: dataUpdatedAt },
+  );
+  // Replaces a running refetch, which would request as many pages as there were.
+  await queryClient.refetchQueries({ queryKey, exact: true });
 }

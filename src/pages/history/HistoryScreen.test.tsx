@@ -125,6 +125,15 @@ test('history survives a restart without a network and shows when it was updated
   expect(screen.getByText('Ești offline · Ultima actualizare 21:42')).toBeOnTheScreen();
 });
 
+test('the heading Today becomes Yesterday after midnight', async () => {
+  await renderApp({ route: 'History' });
+  jest.setSystemTime(new Date('2027-01-08T21:59:30Z'));
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
 describe('with 10,000 pours', () => {
   test('one page is fetched at a time', async () => {
     const { api } = await renderLongHistory();
@@ -159,6 +168,18 @@ describe('with 10,000 pours', () => {
     await advanceTime(100);
 
     expect(app.api.getRequests('get', '/me/history')).toHaveLength(earlierRequestCount + 3);
+  });
+
+  test('after a pull to refresh, older pages are requested again', async () => {
+    const { api } = await renderLongHistory();
+    await scrollThroughPages(6);
+    const fourthPageQuery = api.getRequests('get', '/me/history')[3]?.query;
+
+    act(() => screen.UNSAFE_getByType(FlashList).props.refreshControl.props.onRefresh());
+    await advanceTime(100);
+    await scrollThroughPages(1);
+
+    expect(api.getRequests('get', '/me/history').at(-1)?.query).toEqual(fourthPageQuery);
   });
 
   test('only the newest pages are persisted after deep scrolling', async () => {

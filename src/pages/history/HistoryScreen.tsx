@@ -14,6 +14,8 @@ import { useDevice } from '../../device/DeviceContext';
 import { createDateRange } from '../../domain/dateRange';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import { discardOlderPages } from '../../services/appendOnlyQuery';
 import {
   createHistoryQuery,
   isPour,
@@ -25,9 +27,9 @@ import { SessionRow } from './SessionRow';
 
 const KINDS: HistoryKind[] = ['pours', 'sessions'];
 
-function toQueryFilters({ venue, range }: HistoryFilters) {
+function toQueryFilters({ venue, range }: HistoryFilters, today: string) {
   // The tab can stay open past midnight, so a preset such as Today is resolved again.
-  const dates = range && range.preset !== 'custom' ? createDateRange(range.preset) : range;
+  const dates = range && range.preset !== 'custom' ? createDateRange(range.preset, today) : range;
   return { venueId: venue?.id, from: dates?.from, to: dates?.to };
 }
 
@@ -39,7 +41,9 @@ export function HistoryScreen() {
   const openTab = useOpenTab();
   const [kind, setKind] = useState<HistoryKind>('pours');
   const [filters, setFilters] = useState<HistoryFilters>({});
-  const query = useInfiniteQuery(createHistoryQuery(localization, kind, toQueryFilters(filters)));
+  const today = useToday();
+  const queryOptions = createHistoryQuery(localization, kind, toQueryFilters(filters, today));
+  const query = useInfiniteQuery(queryOptions);
   const { venue, range } = filters;
 
   function getDayHeader({ day }: HistoryRecord) {
@@ -61,6 +65,7 @@ export function HistoryScreen() {
     <Screen title={t('title')} scroll={false}>
       <PagedList
         query={query}
+        onRefresh={() => discardOlderPages(queryOptions.queryKey)}
         header={
           <>
             <SegmentedControl

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { findById } from '../../../dev/fakeApi/errors';
+import { CARD_IDS } from '../../../dev/fakeApi/state/cards';
 import { USER_IDS, usersStore, VENUE_IDS, venuesStore } from '../../../dev/fakeApi/state/identity';
 import { createPour, SESSION_IDS, sessionsStore } from '../../../dev/fakeApi/state/sessions';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+import { mockAppState } from '../../device/testing/appState';
 
 const NO_CARDS = 'No cards yet – show your virtual card at a venue to get started';
 
@@ -94,4 +96,61 @@ test('a failed load shows the error rather than the empty state', async () => {
 
   expect(await screen.findByText('The service is unavailable')).toBeOnTheScreen();
   expect(screen.queryByText(NO_CARDS)).toBeNull();
+});
+
+test('the date is current after a night in the background', async () => {
+  const setAppState = mockAppState();
+  await renderApp();
+  act(() => setAppState('background'));
+  jest.setSystemTime(new Date('2027-01-09T10:00:00Z'));
+
+  act(() => setAppState('active'));
+  await advanceTime(1);
+
+  expect(screen.getByText('Saturday, 9 January')).toBeOnTheScreen();
+});
+
+describe('offline, after opening only Home', () => {
+  async function restartOffline() {
+    const app = await renderApp();
+    await advanceTime(1);
+    await app.setOnline(false);
+    await app.restart();
+    return app;
+  }
+
+  test('the sessions are listed', async () => {
+    await restartOffline();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+    fireEvent.press(await screen.findByRole('tab', { name: 'Sessions' }));
+
+    expect(await screen.findByRole('button', { name: /2 pours/ })).toBeOnTheScreen();
+  });
+
+  test('a pour opens its session', async () => {
+    await restartOffline();
+
+    fireEvent.press(screen.getByRole('button', { name: /Someș Pils/ }));
+
+    expect(await screen.findByText('Tap 4 · 330 ml')).toBeOnTheScreen();
+  });
+
+  test("a card's transactions are listed", async () => {
+    const { navigation } = await restartOffline();
+
+    act(() => navigation.navigate('MyCard', { cardId: CARD_IDS.otherVenue }));
+
+    expect(await screen.findByText('+25.00')).toBeOnTheScreen();
+  });
+});
+
+test('a refetch of unchanged cards does not request their transactions again', async () => {
+  const { api } = await renderApp();
+  await advanceTime(1);
+
+  fireEvent.press(screen.getByRole('button', { name: 'My cards' }));
+  await advanceTime(100);
+
+  expect(api.getRequests('get', '/cards/{card_id}/transactions')).toHaveLength(2);
 });

@@ -8,12 +8,14 @@ import { SkeletonCard, SkeletonRows } from '../../components/states/Skeleton';
 import { useDevice } from '../../device/DeviceContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
+import { useToday } from '../../hooks/useToday';
 import { createHistoryQuery } from '../../services/history';
 import { myCardsQuery } from '../../services/wallet';
 import { BalanceTile } from './BalanceTile';
 import { LAST_POUR_COUNT, LastPours } from './LastPours';
 import { NoCards } from './NoCards';
 import { Shortcuts } from './Shortcuts';
+import { useOfflinePrefetch } from './useOfflinePrefetch';
 
 const skeleton = (
   <>
@@ -31,12 +33,14 @@ export function HomeScreen() {
   // These are the queries of My cards and History, so both work offline even if never opened.
   const cardsQuery = useInfiniteQuery(myCardsQuery);
   const poursQuery = useInfiniteQuery(createHistoryQuery(localization, 'pours'));
+  useOfflinePrefetch(cardsQuery.isFetchedAfterMount ? cardsQuery.data?.pages[0]?.items : undefined);
+  const today = useToday();
   const [firstName] = displayName.split(' ');
 
   return (
     <Screen
       title={firstName ? t('greeting', { name: firstName }) : t('greetingWithoutName')}
-      subtitle={format.longDate(new Date())}
+      subtitle={format.longDate(today)}
       left={<Avatar name={displayName} />}
       onRefresh={() => Promise.all([cardsQuery.refetch(), poursQuery.refetch()])}
     >

@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { TileGrid } from '../../components/TileGrid';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { useBlockMyCard, type MyCard } from '../../services/wallet';
 
 export function CardActions({ card }: { card: MyCard }) {
@@ -16,6 +17,7 @@ export function CardActions({ card }: { card: MyCard }) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
+  const hasCodeTab = useOptionalMembership() === undefined;
   const blockCard = useBlockMyCard(card.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isActive = card.status === 'active';
@@ -23,7 +25,7 @@ export function CardActions({ card }: { card: MyCard }) {
   return (
     <>
       <TileGrid>
-        {isActive && card.kind === 'virtual' && (
+        {hasCodeTab && isActive && card.kind === 'virtual' && (
           <ActionTile
             icon={ScanBarcode}
             label={t('showCode')}

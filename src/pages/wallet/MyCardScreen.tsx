@@ -16,6 +16,7 @@ import { TransactionRow } from '../../components/TransactionRow';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { discardOlderPages } from '../../services/appendOnlyQuery';
 import { createMyCardQuery, createMyTransactionsQuery } from '../../services/wallet';
 import { CardActions } from './CardActions';
 import { CardTile } from './CardTile';
@@ -34,7 +35,8 @@ export function MyCardScreen() {
   const navigation = useAppNavigation();
   const { cardId } = useRouteParams('MyCard');
   const cardQuery = useQuery(createMyCardQuery(cardId));
-  const transactionsQuery = useInfiniteQuery(createMyTransactionsQuery(cardId));
+  const transactionsOptions = createMyTransactionsQuery(cardId);
+  const transactionsQuery = useInfiniteQuery(transactionsOptions);
   useRefetchOnFocus(cardQuery);
 
   if (!hasUsableData(cardQuery)) {
@@ -52,7 +54,9 @@ export function MyCardScreen() {
     <Screen title={venue.name} subtitle={venue.city} scroll={false}>
       <PagedList
         query={transactionsQuery}
-        onRefresh={cardQuery.refetch}
+        onRefresh={() =>
+          Promise.all([cardQuery.refetch(), discardOlderPages(transactionsOptions.queryKey)])
+        }
         banner={false}
         header={
           <>

@@ -43,3 +43,11 @@ test('a card that was never opened shows its balance offline', async () => {
   expect(await screen.findByRole('button', { name: 'Block card' })).toBeDisabled();
   expect(screen.getByText('25.00')).toBeOnTheScreen();
 });
+
+test('staff mode offers no link to the Code tab, which it does not have', async () => {
+  await renderApp({ user: 'manager', route: 'MyCards' });
+
+  await screen.findByText(/^No cards yet/);
+
+  expect(screen.queryByRole('button', { name: 'Show code' })).toBeNull();
+});

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { SkeletonCard } from '../../components/states/Skeleton';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { myCardsQuery } from '../../services/wallet';
 import { CardTile } from './CardTile';
 
@@ -18,6 +19,7 @@ export function MyCardsScreen() {
   const format = useFormat();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
+  const hasCodeTab = useOptionalMembership() === undefined;
   const query = useInfiniteQuery(myCardsQuery);
   const totals = query.data?.pages[0]?.totals ?? [];
 
@@ -52,11 +54,13 @@ export function MyCardsScreen() {
         }
         empty={
           <EmptyState icon={Cards} title={t('empty')}>
-            <Button
-              variant="secondary"
-              label={t('showCode')}
-              onPress={() => openTab('VirtualCard')}
-            />
+            {hasCodeTab && (
+              <Button
+                variant="secondary"
+                label={t('showCode')}
+                onPress={() => openTab('VirtualCard')}
+              />
+            )}
           </EmptyState>
         }
       />

@@ -55,7 +55,10 @@ export function RequestForm({ venue, pendingId }: RequestFormProps) {
           subtitle={t(`request.${step}.message`)}
         />
       </RowGroup>
-      <SectionHeader title={t('photo.title')} detail={t('photo.optional')} />
+      <SectionHeader
+        title={t('photo.title')}
+        detail={pendingId ? undefined : t('photo.optional')}
+      />
       <PhotoSection selection={selection} isUploading={isUploading} />
       <RowGroup>
         <ListRow

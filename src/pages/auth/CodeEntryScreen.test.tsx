@@ -68,7 +68,7 @@ test('a new code can be requested every 30 seconds', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
-  expect(await screen.findByText('New code in 30 s')).toBeOnTheScreen();
+  expect(await screen.findByText('You can ask for a new code in 30 s')).toBeOnTheScreen();
   expect(api.getRequests('post', '/auth/email/request')).toHaveLength(1);
 });
 

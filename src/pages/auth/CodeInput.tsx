@@ -27,7 +27,7 @@ function extractCode(text: string, previousCode: string): string {
 export function CodeInput({ label, value, hasError, onChange }: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
 
-  function getFrame(index: number) {
+  function getBoxClassName(index: number) {
     if (hasError) return 'border-danger bg-surface';
     return isFocused && index === value.length
       ? 'border-accent bg-surface'
@@ -40,7 +40,7 @@ export function CodeInput({ label, value, hasError, onChange }: CodeInputProps) 
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
-            className={`h-[58px] flex-1 items-center justify-center rounded-field border-2 ${getFrame(index)}`}
+            className={`h-[58px] flex-1 items-center justify-center rounded-field border-2 ${getBoxClassName(index)}`}
           >
             <Text variant="title" tabular>
               {value[index]}

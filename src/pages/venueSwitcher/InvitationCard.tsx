@@ -21,12 +21,12 @@ export function InvitationCard({ invitation }: { invitation: Profile['invitation
   const dispatch = useAppDispatch();
   const { showSuccess, showError } = useFeedback();
   const { id, role, venueId, venueName: venue, expiresAt } = invitation;
-  const acceptance = useAcceptInvitation(id);
-  const refusal = useDeclineInvitation(id);
+  const acceptInvitation = useAcceptInvitation(id);
+  const declineInvitation = useDeclineInvitation(id);
   const [isConfirmingDecline, setIsConfirmingDecline] = useState(false);
 
-  async function accept() {
-    await acceptance.mutateAsync();
+  async function joinVenue() {
+    await acceptInvitation.mutateAsync();
     showSuccess(t('invitation.accepted', { venue }));
     dispatch(venueSelected(venueId));
   }
@@ -57,7 +57,7 @@ export function InvitationCard({ invitation }: { invitation: Profile['invitation
           className="grow"
           label={t('invitation.accept')}
           accessibilityLabel={t('invitation.acceptLabel', { venue })}
-          onPress={() => accept().catch(showError)}
+          onPress={() => joinVenue().catch(showError)}
         />
       </View>
       <ConfirmSheet
@@ -68,7 +68,7 @@ export function InvitationCard({ invitation }: { invitation: Profile['invitation
         message={t('invitation.declineMessage', { venue })}
         confirmLabel={t('invitation.decline')}
         successMessage={t('invitation.declined')}
-        onConfirm={() => refusal.mutateAsync()}
+        onConfirm={() => declineInvitation.mutateAsync()}
       />
     </Surface>
   );

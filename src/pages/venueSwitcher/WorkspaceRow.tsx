@@ -18,7 +18,7 @@ export function WorkspaceRow({ venueId, ...row }: WorkspaceRowProps) {
   const dispatch = useAppDispatch();
   const isSelected = useOptionalMembership()?.venue.id === venueId;
 
-  function select() {
+  function selectWorkspace() {
     dispatch(venueId ? venueSelected(venueId) : customerModeSelected());
     // A change of workspace resets the navigator, which closes this screen.
     if (isSelected) navigation.goBack();
@@ -32,7 +32,7 @@ export function WorkspaceRow({ venueId, ...row }: WorkspaceRowProps) {
         isSelected && <Icon icon={TickCircle} size={24} variant="Bold" color="accentText" />
       }
       accessibility={{ role: 'radio', 'aria-checked': isSelected }}
-      onPress={select}
+      onPress={selectWorkspace}
     />
   );
 }

@@ -18,7 +18,7 @@ export const auth = {
     hint: "It works for 10 minutes. Can't find it? Look in your spam folder.",
     submit: 'Sign in',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'We sent you a new code',
   },
   name: {

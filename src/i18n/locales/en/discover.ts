@@ -23,7 +23,7 @@ export const discover = {
   venue: 'Venue',
   balance: {
     title: 'Your balance',
-    blocked: '{{amount}} is blocked',
+    blocked: '{{amount}} of it is blocked',
   },
   drinks: {
     title: 'Drinks left today',

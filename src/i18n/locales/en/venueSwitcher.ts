@@ -1,6 +1,6 @@
 export const venueSwitcher = {
   title: 'Switch venue',
-  subtitle: 'Use Halba as a guest or as staff',
+  subtitle: 'Use Halba as a customer or as staff',
   customerSection: 'For you',
   customer: 'Customer',
   customerDescription: 'Your code, cards and history',

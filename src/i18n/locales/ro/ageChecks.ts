@@ -38,7 +38,7 @@ export const ageChecks = {
       submit: 'Trimite cererea',
     },
     pending: {
-      title: 'Cererea ta e în așteptare',
+      title: 'Cererea ta este în așteptare',
       message: 'Arată actul la bar sau trimite o fotografie a lui.',
       submit: 'Trimite fotografia',
     },
@@ -51,7 +51,7 @@ export const ageChecks = {
   photo: {
     title: 'Fotografia actului',
     optional: 'Opțional',
-    hint: 'Fața și data nașterii trebuie să se vadă clar. Restul poate fi acoperit.',
+    hint: 'Poza și data nașterii trebuie să se vadă clar. Restul poate fi acoperit.',
     preview: 'Fotografia aleasă',
     take: 'Fă o fotografie',
     choose: 'Alege din galerie',

@@ -18,7 +18,7 @@ export const auth = {
     hint: 'Este valabil 10 minute. Nu îl găsești? Caută și în Spam.',
     submit: 'Intră în cont',
     resend: 'Trimite un cod nou',
-    resendIn: 'Cod nou în {{seconds}} s',
+    resendIn: 'Poți cere un cod nou în {{seconds}} s',
     resent: 'Ți-am trimis un cod nou',
   },
   name: {

@@ -14,7 +14,7 @@ export const discover = {
   tapCount_other: '{{count}} de robinete',
   showOnMap: 'Arată {{venue}} pe hartă',
   location: {
-    denied: 'Permite locația ca să vezi ce e aproape.',
+    denied: 'Activează locația ca să vezi ce e aproape.',
     unavailable: 'Nu ți-am putut găsi locația.',
   },
   empty: {
@@ -24,20 +24,20 @@ export const discover = {
   venue: 'Local',
   balance: {
     title: 'Soldul tău',
-    blocked: 'Sold blocat: {{amount}}',
+    blocked: 'Din care blocat: {{amount}}',
   },
   drinks: {
     title: 'Băuturi rămase azi',
     value: '{{left}} din {{limit}}',
     hint: 'Fără alcool: nelimitat',
-    reached: 'Poți turna în continuare fără alcool',
+    reached: 'Mai poți turna băuturi fără alcool',
     limit: 'Limita zilnică de băuturi',
   },
   age: {
     request: 'Cere verificarea',
     notRequired: 'Fără verificarea vârstei',
     minAge: 'Vârsta minimă pentru alcool: {{minAge}}',
-    needed: 'Trebuie să-ți verificăm vârsta',
+    needed: 'Verificarea vârstei e necesară',
     showId: 'Arată actul la bar, o dată pe an',
     titles: {
       pending: 'Verificare în așteptare',

@@ -1,6 +1,6 @@
 export const venueSwitcher = {
   title: 'Schimbă localul',
-  subtitle: 'Treci între contul de client și echipă',
+  subtitle: 'Intră ca angajat sau client',
   customerSection: 'Pentru tine',
   customer: 'Client',
   customerDescription: 'Codul, cardurile și istoricul tău',
@@ -15,7 +15,7 @@ export const venueSwitcher = {
     validUntil: 'Valabilă până pe {{date}}',
     accept: 'Acceptă',
     acceptLabel: 'Acceptă invitația la {{venue}}',
-    accepted: 'Bun venit la {{venue}}',
+    accepted: 'Bine ai venit la {{venue}}',
     decline: 'Refuză',
     declineLabel: 'Refuză invitația la {{venue}}',
     declineTitle: 'Refuzi invitația?',

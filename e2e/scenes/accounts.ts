@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Scene } from '../screenshots/scene';
-import { createUniqueEmail, createUser, signIn } from '../support/api';
+import { createUniqueEmail, signIn } from '../support/api';
 import { createCard, createVenue } from '../support/venue';
 
 const LONG_NAME = 'Maria-Magdalena Constantinescu-Brâncoveanu';
@@ -62,18 +62,29 @@ export const scenes: Scene[] = [
     route: 'Account',
     interact: scrollTo('1 invitation'),
   },
+  {
+    name: 'account-decline-invitation-sheet',
+    login: createInvitedManager,
+    route: 'VenueSwitcher',
+    interact: (page) => page.getByRole('button', { name: /^Decline/ }).click(),
+  },
+  {
+    name: 'account-leave-venue-sheet',
+    login: createInvitedManager,
+    route: 'VenueSwitcher',
+    interact: (page) => page.getByRole('button', { name: /^Leave/ }).click(),
+  },
   { name: 'account-edit-name', login: 'regular', route: 'EditName', hasDataStates: false },
-  // Settings saves each captured language to the profile, so these use their own accounts.
-  { name: 'account-settings', login: createUser, route: 'Settings', hasDataStates: false },
+  { name: 'account-settings', login: 'regular', route: 'Settings', hasDataStates: false },
   {
     name: 'account-settings-end',
-    login: createUser,
+    login: 'regular',
     route: 'Settings',
     interact: scrollTo('Delete account'),
   },
   {
     name: 'account-sign-out-sheet',
-    login: createUser,
+    login: 'regular',
     route: 'Settings',
     interact: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
   },

@@ -13,6 +13,11 @@ async function getFirstCardParams({ api }: SceneContext) {
   return { cardId: (await api.get('/me/cards')).data.items.at(-1).id };
 }
 
+async function getBlockedCardParams({ api }: SceneContext) {
+  const cards: { id: string; status: string }[] = (await api.get('/me/cards')).data.items;
+  return { cardId: cards.find(({ status }) => status === 'blocked')?.id };
+}
+
 const getVenueParams =
   (venueName: string) =>
   async ({ api }: SceneContext) => {
@@ -57,11 +62,20 @@ async function createStressCustomer() {
   return customer;
 }
 
+async function submitCardNumber(page: Page, cardNumber: string) {
+  await page.getByRole('button', { name: 'Type card number' }).click();
+  await page.getByRole('textbox', { name: 'Card number' }).fill(cardNumber);
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
 async function previewNewCard(page: Page) {
   const card = await createCard(await createVenue(), { balanceMinor: 5000 });
-  await page.getByRole('button', { name: 'Type card number' }).click();
-  await page.getByRole('textbox', { name: 'Card number' }).fill(card.number);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await submitCardNumber(page, card.number);
+}
+
+async function previewOwnedCard(page: Page) {
+  const card = await createCard(await createVenue(), { owner: await createUser() });
+  await submitCardNumber(page, card.number);
 }
 
 const stress = { login: createStressCustomer, hasDataStates: false };
@@ -75,6 +89,7 @@ export const scenes: Scene[] = [
   { name: 'wallet-cards-stress', route: 'MyCards', ...stress },
   { name: 'wallet-card', login: 'regular', route: 'MyCard', getParams: getFirstCardParams },
   { name: 'wallet-card-stress', route: 'MyCard', getParams: getFirstCardParams, ...stress },
+  { name: 'wallet-card-blocked', route: 'MyCard', getParams: getBlockedCardParams, ...stress },
   {
     name: 'wallet-block-sheet',
     login: 'regular',
@@ -91,6 +106,7 @@ export const scenes: Scene[] = [
     hasDataStates: false,
   },
   { name: 'wallet-link-sheet', login: 'regular', route: 'LinkCard', interact: previewNewCard },
+  { name: 'wallet-link-refused', login: createUser, route: 'LinkCard', interact: previewOwnedCard },
 
   { name: 'history-pours', login: 'regular', route: 'History' },
   { name: 'history-stress', route: 'History', ...stress },
@@ -111,6 +127,15 @@ export const scenes: Scene[] = [
     login: 'regular',
     route: 'History',
     interact: pressButton('All time'),
+  },
+  {
+    name: 'history-custom-period-sheet',
+    login: 'regular',
+    route: 'History',
+    async interact(page) {
+      await page.getByRole('button', { name: 'All time' }).click();
+      await page.getByRole('radio', { name: 'Choose dates' }).click();
+    },
   },
   {
     name: 'history-no-results',
@@ -168,6 +193,20 @@ export const scenes: Scene[] = [
     name: 'discover-venue-pending',
     login: 'regular',
     route: 'VenueDetail',
+    getParams: getVenueParams('Sub Tâmpa'),
+    hasDataStates: false,
+  },
+  {
+    name: 'discover-venue-no-menu',
+    login: 'newCustomer',
+    route: 'VenueDetail',
+    getParams: getVenueParams('Fabrica de Malț'),
+    hasDataStates: false,
+  },
+  {
+    name: 'age-request-pending',
+    login: 'regular',
+    route: 'RequestVerification',
     getParams: getVenueParams('Sub Tâmpa'),
     hasDataStates: false,
   },

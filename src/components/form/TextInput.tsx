@@ -3,12 +3,14 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { fontFamilies } from '../../theme/typography';
+import { useAutoFocus } from './autoFocus';
 
 export type TextInputProps = NativeProps & { ref?: Ref<NativeTextInput> };
 
 /** React Native's input in the theme's font and colours, without a frame. */
-export function TextInput({ style, ...props }: TextInputProps) {
+export function TextInput({ style, autoFocus, ...props }: TextInputProps) {
   const { colors, scheme } = useTheme();
+  const autoFocusProps = useAutoFocus(autoFocus);
   return (
     <NativeTextInput
       maxFontSizeMultiplier={2}
@@ -27,6 +29,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
         },
         style,
       ]}
+      {...autoFocusProps}
       {...props}
     />
   );

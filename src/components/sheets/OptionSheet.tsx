@@ -2,7 +2,6 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 
 import { Icon } from '../Icon';
 import { ListRow } from '../list/ListRow';
-import { RowGroup } from '../list/RowGroup';
 import type { Option } from '../option';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -13,8 +12,7 @@ interface OptionRowsProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** The rows of a single choice, for a `RowGroup`. */
-export function OptionRows<Value>({ options, onSelect, ...props }: OptionRowsProps<Value>) {
+function createOptionRows<Value>({ options, onSelect, ...props }: OptionRowsProps<Value>) {
   const isChoice = 'value' in props;
   return options.map((option) => {
     const isSelected = isChoice && option.value === props.value;
@@ -36,30 +34,19 @@ export function OptionRows<Value>({ options, onSelect, ...props }: OptionRowsPro
   });
 }
 
+/** The rows of a single choice, for a `RowGroup`. */
+export function OptionRows<Value>(props: OptionRowsProps<Value>) {
+  return createOptionRows(props);
+}
+
 /** Closes when an option is pressed. `children` appear below the options. */
-export function OptionSheet<Value>({
-  visible,
-  onClose,
-  onHidden,
-  title,
-  subtitle,
-  footer,
-  children,
-  onSelect,
-  ...rows
-}: OptionRowsProps<Value> & SheetProps) {
-  return (
-    <Sheet {...{ visible, onClose, onHidden, title, subtitle, footer }}>
-      <RowGroup onSurface>
-        <OptionRows
-          {...rows}
-          onSelect={(value) => {
-            onClose();
-            onSelect(value);
-          }}
-        />
-      </RowGroup>
-      {children}
-    </Sheet>
-  );
+export function OptionSheet<Value>(props: OptionRowsProps<Value> & SheetProps) {
+  const rows = createOptionRows({
+    ...props,
+    onSelect(value: Value) {
+      props.onClose();
+      props.onSelect(value);
+    },
+  });
+  return <Sheet {...props} rows={rows} />;
 }

@@ -36,7 +36,7 @@ export function createSheetQueue() {
 export const SheetQueueContext = createContext(createSheetQueue());
 
 /** Queues the calling sheet while `isOpen`, and returns whether it is first in the queue. */
-export function useSheetTurn(isOpen: boolean): boolean {
+export function useIsFirstInSheetQueue(isOpen: boolean): boolean {
   const queue = useContext(SheetQueueContext);
   const sheetId = useId();
   useEffect(() => (isOpen ? queue.enqueue(sheetId) : undefined), [isOpen, queue, sheetId]);

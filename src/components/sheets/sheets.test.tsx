@@ -1,15 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal, TextInput } from 'react-native';
 
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { ApiError } from '../../api/ApiError';
 import { Button } from '../Button';
+import { TextField } from '../form/TextField';
 import { ConfirmSheet } from './ConfirmSheet';
 import { DateRangeSheet } from './DateRangeSheet';
 import { OptionSheet } from './OptionSheet';
 import { ReasonSheet } from './ReasonSheet';
+import { Sheet } from './Sheet';
 
 const TEXTS = { title: 'Block card?', message: 'It stops working.', confirmLabel: 'Block' };
 
@@ -136,4 +138,26 @@ test('an end date before the start date moves the start date', async () => {
   await pressControl('Apply');
 
   expect(onChange).toHaveBeenCalledWith({ preset: 'custom', from: '2026-12-20', to: '2026-12-20' });
+});
+
+test('an option sheet renders only the first of 1,000 options', async () => {
+  const options = Array.from({ length: 1000 }, (_, value) => ({ value, label: `Keg ${value}` }));
+  await openSheet(OptionSheet, { title: 'Keg', options, value: 0, onSelect: jest.fn() });
+
+  expect((await screen.findAllByRole('radio')).length).toBeLessThan(50);
+});
+
+test('opening a sheet dismisses the keyboard of the screen behind it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await openSheet(Sheet, { title: 'Card' });
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('an autoFocus field takes the focus once its sheet has opened', async () => {
+  const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+  await openSheet(Sheet, { title: 'Card', children: <TextField label="Number" autoFocus /> });
+
+  expect(screen.getByLabelText('Number').props.autoFocus).toBeUndefined();
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
 });

@@ -14,6 +14,7 @@ import { ScanScreen } from '../pages/scan/ScanScreen';
 import { VirtualCardScreen } from '../pages/virtualCard/VirtualCardScreen';
 import type { TabParamList } from './paramLists';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
+import { TabBarFade } from './tabBar/TabBarFade';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -43,7 +44,12 @@ export function TabNavigator() {
     <TabBarCompactContext value={isCompact}>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <FloatingTabBar {...props} isCompact={isCompact} />}
+        tabBar={(props) => (
+          <>
+            <TabBarFade />
+            <FloatingTabBar {...props} isCompact={isCompact} />
+          </>
+        )}
       >
         {membership ? staffTabs : customerTabs}
         <Tab.Screen name="Account" getComponent={() => AccountScreen} />

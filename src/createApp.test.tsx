@@ -44,3 +44,9 @@ test('a rendering error shows a screen from which the app recovers', async () =>
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
+
+test("the system's dialogs follow the chosen appearance", async () => {
+  const { device } = await renderApp({ appearance: 'dark' });
+
+  expect(device.controls.appearance).toBe('dark');
+});

@@ -67,6 +67,7 @@ export function createFakeDevice(options: Partial<FakeDeviceOptions> = {}): Fake
       if (IS_BROWSER) await navigator.clipboard?.writeText(text).catch(() => undefined);
     },
     playHaptic: (feedback) => void controls.haptics.push(feedback),
+    setAppearance: (appearance) => void (controls.appearance = appearance),
     openSettings() {
       controls.openSettingsCount += 1;
     },

@@ -68,6 +68,7 @@ export class FakeDeviceControls {
   readonly secureValues = new Map<string, string>();
   clipboardText: string | null = null;
   openSettingsCount = 0;
+  appearance = 'system';
   isScreenProtected = false;
   isBrightnessFull = false;
 

@@ -48,7 +48,7 @@ export interface MarkerMapProps {
   /** The map fits its region to these points. Defaults to `markers`. */
   regionPoints?: readonly Coordinates[];
   selectedId: string | null;
-  /** Called with `null` when the map's ground is pressed. */
+  /** Called with `null` when the map is pressed outside a marker. */
   onSelect: (id: string | null) => void;
   userPosition?: Coordinates | null;
   isDark: boolean;
@@ -189,5 +189,7 @@ export interface Device {
   localization: Localization;
   copyText(text: string): Promise<void>;
   playHaptic(feedback: HapticFeedback): void;
+  /** Sets the colour scheme of the system's dialogs and bars inside the app. */
+  setAppearance(appearance: 'light' | 'dark' | 'system'): void;
   openSettings(): void;
 }

@@ -24,7 +24,9 @@ export function useLanguagePreference(): void {
 }
 
 export function useColorSchemePreference(): ColorScheme {
+  const device = useDevice();
   const preference = useAppSelector((state) => state.preferences.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useLayoutEffect(() => device.setAppearance(preference), [device, preference]);
   return preference === 'system' ? systemScheme : preference;
 }

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { Device } from '../types';
 import { DateTimePicker } from './DateTimePicker';
@@ -37,5 +37,7 @@ export const nativeDevice: Device = {
     await setStringAsync(text);
   },
   playHaptic,
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   openSettings: () => void Linking.openSettings(),
 };

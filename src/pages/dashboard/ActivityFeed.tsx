@@ -1,6 +1,6 @@
 import ActivityIcon from 'iconsax-react-nativejs/dist/esm/Activity';
+import ArrowRotateLeft from 'iconsax-react-nativejs/dist/esm/ArrowRotateLeft';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal';
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Moneys from 'iconsax-react-nativejs/dist/esm/Moneys';
 import MoneySend from 'iconsax-react-nativejs/dist/esm/MoneySend';
@@ -23,7 +23,7 @@ const ICONS = {
   adjust: { icon: Edit2, tone: 'neutral' },
   refund: { icon: MoneySend, tone: 'warning' },
   transfer: { icon: ArrowSwapHorizontal, tone: 'neutral' },
-  void: { icon: RotateLeft, tone: 'danger' },
+  void: { icon: ArrowRotateLeft, tone: 'danger' },
 } as const;
 
 const ActivityRow = memo(function ActivityRow({ item }: { item: Activity }) {

@@ -53,12 +53,12 @@ const DashboardContent = memo(function DashboardContent({ dashboard }: { dashboa
 });
 
 function OnlineBadge({ stations }: Pick<Dashboard, 'stations'>) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation('stations');
   const onlineCount = stations.filter(({ online }) => online).length;
   return (
     <Badge
       tone={onlineCount === stations.length ? 'success' : 'danger'}
-      label={t('onlineCount', { onlineCount, stationCount: stations.length })}
+      label={t('onlineSummary', { onlineCount, stationCount: stations.length })}
     />
   );
 }

@@ -14,12 +14,12 @@ import { useStatusText } from './useStatusText';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-const KegRow = memo(function KegRow({ keg }: { keg: KegLevel }) {
-  const { t } = useTranslation('dashboard');
+const KegLevelRow = memo(function KegLevelRow({ keg }: { keg: KegLevel }) {
+  const { t } = useTranslation(['dashboard', 'kegs']);
   const navigation = useAppNavigation();
   const isManager = useMembership().role === 'manager';
   const level = useStatusText().describeKegLevel(keg);
-  const label = `${t('kegs.tap', { number: keg.tapNumber })}, ${keg.product.name}, ${level}`;
+  const label = `${t('kegs:tapNumber', { number: keg.tapNumber })}, ${keg.product.name}, ${level}`;
 
   return (
     <ListRow
@@ -63,7 +63,7 @@ export function KegLevels({ kegs }: Pick<Dashboard, 'kegs'>) {
       />
       <RowGroup>
         {(isExpanded ? kegs : kegs.slice(0, COLLAPSED_ROW_COUNT)).map((keg) => (
-          <KegRow key={keg.id} keg={keg} />
+          <KegLevelRow key={keg.id} keg={keg} />
         ))}
       </RowGroup>
     </>

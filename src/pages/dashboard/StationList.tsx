@@ -1,18 +1,18 @@
-import Wifi from 'iconsax-react-nativejs/dist/esm/Wifi';
+import Cpu from 'iconsax-react-nativejs/dist/esm/Cpu';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/list/ListRow';
 import { RowGroup } from '../../components/list/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { StationStatusBadge } from '../../components/StationStatusBadge';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMembership } from '../../hooks/useMembership';
 import type { Dashboard } from '../../services/dashboard';
 import { useStatusText } from './useStatusText';
 
 export const StationList = memo(function StationList({ stations }: Pick<Dashboard, 'stations'>) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation('stations');
   const navigation = useAppNavigation();
   const isManager = useMembership().role === 'manager';
   const { describeLastSeen } = useStatusText();
@@ -20,23 +20,19 @@ export const StationList = memo(function StationList({ stations }: Pick<Dashboar
 
   return (
     <>
-      <SectionHeader title={t('stations.title')} />
+      <SectionHeader title={t('title')} />
       <RowGroup>
         {stations.map((station) => {
           const { id: stationId, name, online, tapCount } = station;
-          const tone = online ? 'success' : 'danger';
+
           return (
             <ListRow
               key={stationId}
-              icon={Wifi}
-              tone={tone}
+              icon={Cpu}
+              tone={online ? 'success' : 'danger'}
               title={name}
-              subtitle={
-                online ? t('stations.tapCount', { count: tapCount }) : describeLastSeen(station)
-              }
-              trailing={
-                <Badge tone={tone} label={t(online ? 'stations.online' : 'stations.offline')} />
-              }
+              subtitle={online ? t('tapCount', { count: tapCount }) : describeLastSeen(station)}
+              trailing={<StationStatusBadge online={online} />}
               onPress={
                 isManager ? () => navigation.navigate('StationDetail', { stationId }) : undefined
               }

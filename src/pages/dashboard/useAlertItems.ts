@@ -1,7 +1,7 @@
 import Broom from 'iconsax-react-nativejs/dist/esm/Broom';
+import Cpu from 'iconsax-react-nativejs/dist/esm/Cpu';
 import MoneyRemove from 'iconsax-react-nativejs/dist/esm/MoneyRemove';
 import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
-import Wifi from 'iconsax-react-nativejs/dist/esm/Wifi';
 import { useTranslation } from 'react-i18next';
 
 import type { IconComponent } from '../../components/Icon';
@@ -27,14 +27,14 @@ interface AlertItem {
 const MAX_SEPARATE_COUNT = 3;
 
 export function useAlertItems(alerts: Dashboard['alerts']): AlertItem[] {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'kegs']);
   const { navigate } = useAppNavigation();
   const format = useFormat();
   const { describeKegLevel, describeLastSeen } = useStatusText();
   const { offlineStations, lowKegs, pendingAgeCheckCount, unbilledMl, tapsDueForCleaning } = alerts;
 
   function listStationItems(): AlertItem[] {
-    const style = { icon: Wifi, tone: 'danger', isManagerOnly: true } as const;
+    const style = { icon: Cpu, tone: 'danger', isManagerOnly: true } as const;
     if (offlineStations.length > MAX_SEPARATE_COUNT) {
       const title = t('alerts.stationsOffline', { count: offlineStations.length });
       const subtitle = offlineStations.map(({ name }) => name).join(', ');
@@ -64,7 +64,7 @@ export function useAlertItems(alerts: Dashboard['alerts']): AlertItem[] {
       title: t(keg.remainingMl > 0 ? 'alerts.kegLow' : 'alerts.kegEmpty', {
         name: keg.product.name,
       }),
-      subtitle: `${t('kegs.tap', { number: keg.tapNumber })} · ${describeKegLevel(keg)}`,
+      subtitle: `${t('kegs:tapNumber', { number: keg.tapNumber })} · ${describeKegLevel(keg)}`,
       openScreen: () => navigate('StationDetail', { stationId: keg.stationId, tapId: keg.tapId }),
     }));
   }

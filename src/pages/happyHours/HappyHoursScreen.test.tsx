@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { happyHoursStore } from '../../../dev/fakeApi/state/taproom';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const openHappyHours = () => renderApp({ user: 'manager', route: 'HappyHours' });
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+
 const check = async (name: string) =>
   fireEvent.press(await screen.findByRole('checkbox', { name }));
 
 async function fillNewHappyHour() {
-  await press('Add happy hour');
+  await pressButtons('Add happy hour');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'After work');
   fireEvent.changeText(screen.getByLabelText('Discount'), '15%');
 }
@@ -28,7 +28,7 @@ test('a happy hour is saved with its days and chosen products', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Chosen products' }));
   await check('Someș Pils');
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(await screen.findByText('1 product')).toBeOnTheScreen();
   expect(api.read(happyHoursStore).at(-1)).toMatchObject({
@@ -42,7 +42,7 @@ test('a happy hour needs a day', async () => {
   await openHappyHours();
   await fillNewHappyHour();
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(await screen.findByText('Choose at least one day')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('a happy hour needs a day', async () => {
 test('an end time before the start time is explained as the next day', async () => {
   await openHappyHours();
   await fillNewHappyHour();
-  await press('Ends: 19:00');
+  await pressButtons('Ends: 19:00');
 
   fireEvent.changeText(await screen.findByLabelText('Ends'), '02:00');
 
@@ -59,19 +59,19 @@ test('an end time before the start time is explained as the next day', async () 
 
 test('a changed discount appears in the list', async () => {
   await openHappyHours();
-  await press(/20%/);
+  await pressButtons(/20%/);
   fireEvent.changeText(await screen.findByLabelText('Discount'), '30');
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(await screen.findByText('−30%')).toBeOnTheScreen();
 });
 
 test('deleting the last happy hour shows the empty state', async () => {
   await openHappyHours();
-  await press('Delete Friday night');
+  await pressButtons('Delete Friday night');
 
-  await press('Delete');
+  await pressButtons('Delete');
 
   expect(await screen.findByText('No happy hours yet')).toBeOnTheScreen();
 });

@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { kegsStore, productsStore } from '../../../dev/fakeApi/state/taproom';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const choose = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('radio', { name }));
 const openKeg = (kegId: string) =>
@@ -13,7 +12,7 @@ const openKeg = (kegId: string) =>
 
 async function openKegForm() {
   const app = await renderApp({ user: 'manager', route: 'KegForm' });
-  await press('Product: Choose');
+  await pressButtons('Product: Choose');
   await choose(/Cărbune/);
   return app;
 }
@@ -32,7 +31,7 @@ test('a keg of a preset size opens after it is added', async () => {
   await openKegForm();
   await choose('20 L');
 
-  await press('Add keg');
+  await pressButtons('Add keg');
 
   expect(await screen.findByText('left of 20 L')).toBeOnTheScreen();
 });
@@ -41,7 +40,7 @@ test('a custom size accepts a decimal comma', async () => {
   const { api } = await openKegForm();
   fireEvent.changeText(screen.getByLabelText('Size in litres'), '19,5');
 
-  await press('Add keg');
+  await pressButtons('Add keg');
 
   await screen.findByText('Keg added to stock');
   expect(api.read(kegsStore).at(-1)?.sizeMl).toBe(19_500);
@@ -51,7 +50,7 @@ test('a size above 60 L is refused at its field', async () => {
   await openKegForm();
   fireEvent.changeText(screen.getByLabelText('Size in litres'), '61');
 
-  await press('Add keg');
+  await pressButtons('Add keg');
 
   expect(await screen.findByText('Enter a value between 1 and 60')).toBeOnTheScreen();
 });
@@ -61,46 +60,46 @@ test('without products the keg form leads to the product form', async () => {
   api.read(productsStore).length = 0;
   const app = await renderApp({ api, user: 'manager', route: 'KegForm' });
 
-  await press('Add product');
+  await pressButtons('Add product');
 
   expect(app.getRouteName()).toBe('ProductForm');
 });
 
 test('a stock keg goes on a free tap', async () => {
   await openKeg('keg-ipa-stock');
-  await press('Put on a tap');
+  await pressButtons('Put on a tap');
   await choose(/No keg/);
 
-  await press('Put on this tap');
+  await pressButtons('Put on this tap');
 
   expect(await screen.findByText('Tap 3')).toBeOnTheScreen();
 });
 
 test('a keg that is taken off its tap shows as opened', async () => {
   await openKeg('keg-pils');
-  await press('Take off');
+  await pressButtons('Take off');
 
-  await press('Take off the tap');
+  await pressButtons('Take off the tap');
 
   expect(await screen.findByText('Opened')).toBeOnTheScreen();
 });
 
 test('a keg that is marked empty shows its yield', async () => {
   await openKeg('keg-ipa');
-  await press('Mark empty');
+  await pressButtons('Mark empty');
 
-  await press('Mark as empty');
+  await pressButtons('Mark as empty');
 
   expect(await screen.findByLabelText('Yield: 92%')).toBeOnTheScreen();
 });
 
 test('a correction appears in the history with its reason', async () => {
   await openKeg('keg-pils');
-  await press('Correct level');
+  await pressButtons('Correct level');
   fireEvent.changeText(await screen.findByLabelText('Litres left'), '18,5');
   fireEvent.changeText(screen.getByLabelText('Reason'), 'Leaking coupler');
 
-  await press('Save level');
+  await pressButtons('Save level');
 
   expect(await screen.findByText('was 21 L')).toBeOnTheScreen();
   expect(screen.getByText('Leaking coupler')).toBeOnTheScreen();

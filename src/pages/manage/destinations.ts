@@ -1,14 +1,14 @@
+import Broom from 'iconsax-react-nativejs/dist/esm/Broom';
 import CardTick from 'iconsax-react-nativejs/dist/esm/CardTick';
 import Chart2 from 'iconsax-react-nativejs/dist/esm/Chart2';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
+import Cpu from 'iconsax-react-nativejs/dist/esm/Cpu';
 import DiscountShape from 'iconsax-react-nativejs/dist/esm/DiscountShape';
-import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import Tag from 'iconsax-react-nativejs/dist/esm/Tag';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
-import Wifi from 'iconsax-react-nativejs/dist/esm/Wifi';
 
 import type { Membership } from '../../api/types';
 import { KegGlyph } from '../../components/keg/KegGlyph';
@@ -28,7 +28,7 @@ const GROUPS = [
     destinations: [
       { routeName: 'Kegs', icon: KegGlyph },
       { routeName: 'Products', icon: Tag },
-      { routeName: 'Stations', icon: Wifi },
+      { routeName: 'Stations', icon: Cpu },
     ],
   },
   {
@@ -36,7 +36,7 @@ const GROUPS = [
     destinations: [
       { routeName: 'People', icon: People },
       { routeName: 'ServiceCards', icon: CardTick },
-      { routeName: 'ServicePours', icon: Drop },
+      { routeName: 'ServicePours', icon: Broom },
     ],
   },
   {

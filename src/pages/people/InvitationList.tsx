@@ -8,9 +8,9 @@ import { PagedList } from '../../components/list/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { createInvitationsQuery, type Invitation } from '../../services/people';
 import { InvitationSheet } from './InvitationSheet';
-import { useSheetSelection } from './useSheetSelection';
 
 interface InvitationListProps {
   header: ReactNode;
@@ -35,6 +35,7 @@ export function InvitationList({ header, footer }: InvitationListProps) {
         tone={expired ? 'neutral' : 'accent'}
         title={email}
         subtitle={`${t(`common:roles.${role}`)} · ${validity}`}
+        chevron={false}
         onPress={() => select(invitation)}
       />
     );

@@ -12,10 +12,10 @@ import { NoResults } from '../../components/states/NoResults';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { createPeopleQuery, type PeopleKind, type Person } from '../../services/people';
 import { PersonRow } from './PersonRow';
 import { PersonSheet } from './PersonSheet';
-import { useSheetSelection } from './useSheetSelection';
 
 interface PeopleListProps {
   kind: PeopleKind;

@@ -1,6 +1,6 @@
 import Card from 'iconsax-react-nativejs/dist/esm/Card';
+import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
-import ScanBarcode from 'iconsax-react-nativejs/dist/esm/ScanBarcode';
 import { useTranslation } from 'react-i18next';
 
 import { AgeStatusBadge } from '../../components/AgeStatus';
@@ -12,7 +12,7 @@ import type { Person } from '../../services/people';
 
 /** Rows that open a person's cards and age verification at this venue. */
 export function PersonRecords({ person, onNavigate }: { person: Person; onNavigate: () => void }) {
-  const { t } = useTranslation('people');
+  const { t } = useTranslation(['people', 'cards']);
   const navigation = useAppNavigation();
   const format = useFormat();
   const { venue } = useMembership();
@@ -33,8 +33,8 @@ export function PersonRecords({ person, onNavigate }: { person: Person; onNaviga
       {cards.map(({ id, kind, numberLast4, balanceMinor }) => (
         <ListRow
           key={id}
-          icon={kind === 'virtual' ? ScanBarcode : Card}
-          title={t(kind === 'virtual' ? 'cards.virtual' : 'cards.physical', { last4: numberLast4 })}
+          icon={kind === 'virtual' ? Mobile : Card}
+          title={t(`cards:kinds.${kind}`, { last4: numberLast4 })}
           subtitle={format.money(balanceMinor, venue.currency)}
           onPress={() => openCard(id)}
         />

@@ -1,5 +1,4 @@
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -8,10 +7,13 @@ import { RowGroup } from '../../components/list/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMembership } from '../../hooks/useMembership';
+import { useNamedSheets } from '../../hooks/useNamedSheets';
 import type { Person } from '../../services/people';
 import { ChangeRoleSheet, RemoveMemberSheet } from './MembershipSheets';
 import { PersonRecords } from './PersonRecords';
 import { getOtherRole, ROLE_ICONS } from './roles';
+
+type Confirmation = 'changeRole' | 'remove';
 
 interface PersonSheetProps {
   person: Person;
@@ -23,14 +25,14 @@ export function PersonSheet({ person, visible, onClose }: PersonSheetProps) {
   const { t } = useTranslation(['people', 'common']);
   const navigation = useAppNavigation();
   const { id: ownMembershipId, venue } = useMembership();
-  const [confirmation, setConfirmation] = useState<'changeRole' | 'remove'>();
+  const { openSheet, getSheetProps } = useNamedSheets<Confirmation>();
   const { displayName, email, membershipId, role } = person;
   const name = displayName || email;
   const isSelf = membershipId === ownMembershipId;
 
-  function openConfirmation(nextConfirmation: typeof confirmation) {
+  function openConfirmation(confirmation: Confirmation) {
     onClose();
-    setConfirmation(nextConfirmation);
+    openSheet(confirmation);
   }
 
   function openInvitationForm() {
@@ -89,15 +91,9 @@ export function PersonSheet({ person, visible, onClose }: PersonSheetProps) {
             membershipId={membershipId}
             name={name}
             newRole={getOtherRole(role)}
-            visible={confirmation === 'changeRole'}
-            onClose={() => setConfirmation(undefined)}
+            {...getSheetProps('changeRole')}
           />
-          <RemoveMemberSheet
-            membershipId={membershipId}
-            name={name}
-            visible={confirmation === 'remove'}
-            onClose={() => setConfirmation(undefined)}
-          />
+          <RemoveMemberSheet membershipId={membershipId} name={name} {...getSheetProps('remove')} />
         </>
       )}
     </>

@@ -2,15 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { productsStore } from '../../../dev/fakeApi/state/taproom';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const openProducts = (api = createFakeApi()) =>
   renderApp({ api, user: 'manager', route: 'Products' });
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function fillNewProduct(abv: string) {
-  await press('Add product');
+  await pressButtons('Add product');
   fireEvent.changeText(await screen.findByLabelText('Name'), ' Toamna ');
   fireEvent.changeText(screen.getByLabelText('Price per 100 ml'), '4,4');
   fireEvent.changeText(screen.getByLabelText('ABV'), abv);
@@ -21,7 +20,7 @@ test.each(['5,2', '5.2%'])('a product with the ABV %s is saved and listed', asyn
   await fillNewProduct(abv);
   fireEvent.press(screen.getByRole('radio', { name: 'Amber' }));
 
-  await press('Add product');
+  await pressButtons('Add product');
 
   expect(await screen.findByText('4.40 RON')).toBeOnTheScreen();
   expect(api.read(productsStore).at(-1)).toMatchObject({
@@ -36,7 +35,7 @@ test('an ABV above 20 is refused before any request', async () => {
   const { api } = await openProducts();
   await fillNewProduct('21');
 
-  await press('Add product');
+  await pressButtons('Add product');
 
   expect(await screen.findByText('Enter a value between 0 and 20')).toBeOnTheScreen();
   expect(api.getRequests('post', '/venues/{venue_id}/products')).toEqual([]);
@@ -47,7 +46,7 @@ test("the server's refusal of the alcoholic flag is shown and the input is kept"
   await fillNewProduct('5');
   fireEvent.press(screen.getByRole('switch', { name: 'Alcoholic' }));
 
-  await press('Add product');
+  await pressButtons('Add product');
 
   expect(await screen.findByText(/must be marked as alcoholic/)).toBeOnTheScreen();
   expect(screen.getByLabelText('ABV')).toHaveDisplayValue('5');
@@ -55,10 +54,10 @@ test("the server's refusal of the alcoholic flag is shown and the input is kept"
 
 test('a changed price appears in the list', async () => {
   await openProducts();
-  await press(/Someș Pils/);
+  await pressButtons(/Someș Pils/);
   fireEvent.changeText(await screen.findByLabelText('Price per 100 ml'), '3,95');
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(await screen.findByText('3.95 RON')).toBeOnTheScreen();
 });
@@ -66,18 +65,18 @@ test('a changed price appears in the list', async () => {
 test('a product on tap explains why it cannot be archived', async () => {
   await openProducts();
 
-  await press(/Someș Pils/);
+  await pressButtons(/Someș Pils/);
 
   expect(await screen.findByText(/first take its kegs off the taps/)).toBeOnTheScreen();
 });
 
 test('an archived product can be restored', async () => {
   await openProducts();
-  await press(/Cărbune/);
-  await press('Archive product');
-  await press('Archive');
+  await pressButtons(/Cărbune/);
+  await pressButtons('Archive product');
+  await pressButtons('Archive');
 
-  await press('Restore product');
+  await pressButtons('Restore product');
 
   expect(await screen.findByRole('button', { name: 'Archive product' })).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import { createDateRange } from '../../domain/dateRange';
 import { toBusinessDate } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
+import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { createReportQuery, type Report } from '../../services/reports';
 import { ExportSheet } from './ExportSheet';
 import { LiabilityEquation } from './LiabilityEquation';
@@ -77,10 +78,9 @@ export function ReportsScreen() {
   const { venue } = useMembership();
   const today = toBusinessDate(new Date(), venue);
   const [range, setRange] = useState(() => createDateRange('today', today));
-  const [openSheet, setOpenSheet] = useState<'period' | 'export'>();
+  const { openSheet, getSheetProps } = useNamedSheets<'period' | 'export'>();
   const query = useQuery(createReportQuery(venue.id, range));
-  const openPeriodSheet = () => setOpenSheet('period');
-  const closeSheet = () => setOpenSheet(undefined);
+  const openPeriodSheet = () => openSheet('period');
 
   return (
     <Screen
@@ -96,7 +96,7 @@ export function ReportsScreen() {
           icon={Export}
           label={t('export.action')}
           disabled={!query.data}
-          onPress={() => setOpenSheet('export')}
+          onPress={() => openSheet('export')}
         />
       }
       onRefresh={query.refetch}
@@ -111,14 +111,13 @@ export function ReportsScreen() {
         {(report) => <ReportContent report={report} onChangePeriod={openPeriodSheet} />}
       </QueryBoundary>
       <DateRangeSheet
-        visible={openSheet === 'period'}
-        onClose={closeSheet}
+        {...getSheetProps('period')}
         value={range}
         onChange={(newRange) => setRange(newRange ?? range)}
         presets={PRESETS}
         today={today}
       />
-      <ExportSheet visible={openSheet === 'export'} onClose={closeSheet} range={range} />
+      <ExportSheet {...getSheetProps('export')} range={range} />
     </Screen>
   );
 }

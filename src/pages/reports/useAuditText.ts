@@ -8,7 +8,7 @@ import type { reports } from '../../i18n/locales/en/reports';
 import type { AuditChange, AuditEntry } from '../../services/audit';
 
 type AuditValue = AuditChange['newValue'];
-type OptionName = keyof typeof reports.audit.options;
+
 type FieldName = keyof typeof reports.audit.fields;
 
 /** These actions record a new value that replaced nothing. */
@@ -22,9 +22,16 @@ const CREATING_ACTIONS: AuditEntry['action'][] = [
   'member_joined',
 ];
 
+/** The translation key prefix of each field whose value is an option. */
+const OPTION_PREFIXES: Partial<Record<string, string>> = {
+  color: 'products:colors',
+  servicePurpose: 'cards:purposes',
+  role: 'common:roles',
+};
+
 /** Puts audit entries into words. A field or option that this version lacks is shown as it is. */
 export function useAuditText() {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'products', 'cards', 'common']);
   const { venue } = useMembership();
   const format = useFormat(venue.timezone);
   const formatLocally = useFormat();
@@ -42,8 +49,8 @@ export function useAuditText() {
   function describeString(field: string, value: string): string {
     if (field === 'lastCleanedAt') return format.dateTime(value);
     if (field === 'startTime' || field === 'endTime') return value.slice(0, 'HH:mm'.length);
-    if (!['color', 'servicePurpose', 'role'].includes(field)) return value;
-    return t(`audit.options.${value as OptionName}`, { defaultValue: value });
+    const optionPrefix = OPTION_PREFIXES[field];
+    return optionPrefix ? t(`${optionPrefix}.${value}`, { defaultValue: value }) : value;
   }
 
   function describeList(field: string, values: (string | number)[]): string {

@@ -33,7 +33,7 @@ export function OpenSessionSheet(sheet: { visible: boolean; onClose: () => void 
 }
 
 function CardSearch({ onOpened }: { onOpened: () => void }) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'cards']);
   const { venue } = useMembership();
   const format = useFormat();
   const { showSuccess } = useFeedback();
@@ -71,7 +71,7 @@ function CardSearch({ onOpened }: { onOpened: () => void }) {
                   key={card.id}
                   leading={<Avatar name={card.holder?.displayName} size={40} />}
                   title={card.holder?.displayName || t('unnamedGuest')}
-                  subtitle={t(`cardKinds.${card.kind}`, { last4: card.numberLast4 })}
+                  subtitle={t(`cards:kinds.${card.kind}`, { last4: card.numberLast4 })}
                   value={format.money(card.balanceMinor, venue.currency)}
                   disabled={!isOnline || opening.isPending}
                   onPress={() => opening.mutate(card.id, { onSuccess: handleOpened })}

@@ -1,4 +1,4 @@
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import ArrowRotateLeft from 'iconsax-react-nativejs/dist/esm/ArrowRotateLeft';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -23,7 +23,7 @@ interface PourSheetsProps {
 
 /** The details of a pour, which lead a manager on to voiding it. */
 export function PourSheets({ selection: { pour, sheet }, onChange }: PourSheetsProps) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'kegs']);
   const { venue, role } = useMembership();
   const format = useFormat(venue.timezone);
   const voiding = useVoidPour();
@@ -38,12 +38,12 @@ export function PourSheets({ selection: { pour, sheet }, onChange }: PourSheetsP
         visible={sheet === 'details'}
         onClose={close}
         title={pour.product.name}
-        subtitle={`${t('pour.tap', { number: pour.tapNumber })} · ${format.dateTime(pour.at)}`}
+        subtitle={`${t('kegs:tapNumber', { number: pour.tapNumber })} · ${format.dateTime(pour.at)}`}
         footer={
           canVoid && (
             <Button
               variant="dangerSoft"
-              icon={RotateLeft}
+              icon={ArrowRotateLeft}
               label={t('voiding.action')}
               write
               onPress={() => onChange({ pour, sheet: 'void' })}

@@ -99,16 +99,16 @@ export function ServicePoursScreen() {
 }
 
 function ServicePourRow({ pour }: { pour: VenuePour }) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['cards', 'kegs']);
   const format = useFormat(pour.venue.timezone);
   const purpose = pour.servicePurpose ?? 'tasting';
-  const tap = t('pour.tap', { number: pour.tapNumber });
+  const tap = t('kegs:tapNumber', { number: pour.tapNumber });
 
   return (
     <ListRow
       icon={PURPOSE_ICONS[purpose]}
       tone="neutral"
-      title={`${t(`service.purposes.${purpose}`)} · ${purpose === 'cleaning' ? tap : pour.product.name}`}
+      title={`${t(`purposes.${purpose}`)} · ${purpose === 'cleaning' ? tap : pour.product.name}`}
       subtitle={getHolderLabel(pour)}
       value={format.volume(pour.volumeMl)}
       detail={format.time(pour.at)}

@@ -20,7 +20,7 @@ interface ServiceTotalsProps {
 
 /** The volume of each purpose, for everyone or for the selected person. */
 export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotalsProps) {
-  const { t } = useTranslation(['sessions', 'common']);
+  const { t } = useTranslation(['sessions', 'cards', 'common']);
   const format = useFormat();
   const shownPeople = people.filter(({ userId }) => userId === (selectedUserId ?? userId));
   const showEveryone = { label: t('service.everyone'), onPress: () => onSelect(undefined) };
@@ -32,7 +32,7 @@ export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotal
           <StatTile
             key={purpose}
             icon={PURPOSE_ICONS[purpose]}
-            label={t(`service.purposes.${purpose}`)}
+            label={t(`cards:purposes.${purpose}`)}
             value={format.volume(
               shownPeople.reduce((sum, person) => sum + person[`${purpose}Ml`], 0),
             )}
@@ -48,7 +48,7 @@ export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotal
           <ListRow
             key={person.userId}
             leading={<Avatar name={person.name} size={40} />}
-            title={person.name ?? t('service.deletedAccount')}
+            title={person.name ?? t('cards:deletedAccount')}
             subtitle={t('common:pourCount', { count: person.pourCount })}
             onPress={selectedUserId ? undefined : () => onSelect(person.userId)}
           >
@@ -56,7 +56,7 @@ export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotal
               {PURPOSES.filter((purpose) => person[`${purpose}Ml`] > 0).map((purpose) => (
                 <Badge
                   key={purpose}
-                  label={`${t(`service.purposes.${purpose}`)} ${format.volume(person[`${purpose}Ml`])}`}
+                  label={`${t(`cards:purposes.${purpose}`)} ${format.volume(person[`${purpose}Ml`])}`}
                 />
               ))}
             </View>

@@ -28,7 +28,7 @@ const skeleton = (
 );
 
 export function SessionDetailScreen() {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'cards']);
   const { sessionId } = useRouteParams('SessionDetail');
   const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS);
   const sessionQuery = useQuery({
@@ -53,7 +53,7 @@ export function SessionDetailScreen() {
   return (
     <Screen
       title={session.holderName ?? t('unnamedGuest')}
-      subtitle={t(`cardKinds.${session.cardKind}`, { last4: session.cardLast4 })}
+      subtitle={t(`cards:kinds.${session.cardKind}`, { last4: session.cardLast4 })}
       scroll={false}
     >
       <PagedList

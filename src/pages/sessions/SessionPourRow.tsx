@@ -8,11 +8,11 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Pour } from '../../services/pours';
 
 export function SessionPourRow({ pour, onPress }: { pour: Pour; onPress: () => void }) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'cards', 'kegs']);
   const { venue, product, servicePurpose, voidedAt, unbilledMl } = pour;
   const format = useFormat(venue.timezone);
   const charge = servicePurpose
-    ? t(`service.purposes.${servicePurpose}`)
+    ? t(`cards:purposes.${servicePurpose}`)
     : format.money(pour.costMinor, venue.currency);
 
   return (
@@ -20,7 +20,7 @@ export function SessionPourRow({ pour, onPress }: { pour: Pour; onPress: () => v
       leading={<GlassSquare color={product.color} fillLevel={voidedAt ? 0 : undefined} />}
       title={product.name}
       titleColor={voidedAt ? 'textSecondary' : undefined}
-      subtitle={`${format.millilitres(pour.volumeMl)} · ${t('pour.tap', { number: pour.tapNumber })}`}
+      subtitle={`${format.millilitres(pour.volumeMl)} · ${t('kegs:tapNumber', { number: pour.tapNumber })}`}
       value={voidedAt ? t('pour.voided') : charge}
       valueColor={voidedAt ? 'danger' : undefined}
       detail={format.time(pour.at)}

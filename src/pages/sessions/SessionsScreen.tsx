@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import Broom from 'iconsax-react-nativejs/dist/esm/Broom';
-import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
+import MoneyRemove from 'iconsax-react-nativejs/dist/esm/MoneyRemove';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ export function SessionsScreen() {
           onPress={() => setIsOpening(true)}
         />
         <ActionTile
-          icon={Drop}
+          icon={MoneyRemove}
           tone="neutral"
           label={t('unbilled.title')}
           onPress={() => navigation.navigate('UnbilledPours')}

@@ -44,7 +44,7 @@ export function UnbilledPoursScreen() {
 }
 
 function UnbilledPourRow({ pour }: { pour: VenuePour }) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'kegs']);
   const navigation = useAppNavigation();
   const { venue, product, cardId, sessionId, hasHolderChanged } = pour;
   const format = useFormat(venue.timezone);
@@ -59,7 +59,7 @@ function UnbilledPourRow({ pour }: { pour: VenuePour }) {
     <ListRow
       leading={<GlassSquare color={product.color} />}
       title={getHolderLabel(pour)}
-      subtitle={`${product.name} · ${t('pour.tap', { number: pour.tapNumber })} · ${format.time(pour.at)}`}
+      subtitle={`${product.name} · ${t('kegs:tapNumber', { number: pour.tapNumber })} · ${format.time(pour.at)}`}
       value={format.millilitres(pour.unbilledMl)}
       valueColor="warning"
       detail={format.money(pour.unbilledMinor, venue.currency)}

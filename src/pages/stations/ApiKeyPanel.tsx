@@ -2,13 +2,16 @@ import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import CopySuccess from 'iconsax-react-nativejs/dist/esm/CopySuccess';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { useFeedback } from '../../hooks/useFeedback';
+
+/** The app's typeface draws `I` and `l` alike, and a key may be typed in by hand. */
+const KEY_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
 
 export function ApiKeyPanel({ apiKey }: { apiKey: string }) {
   const { t } = useTranslation('stations');
@@ -26,7 +29,7 @@ export function ApiKeyPanel({ apiKey }: { apiKey: string }) {
     <>
       <Text color="textSecondary">{t('key.message')}</Text>
       <View className="rounded-field bg-field p-4">
-        <Text variant="section" tabular selectable className="text-center">
+        <Text selectable className="text-center" style={KEY_STYLE}>
           {apiKey}
         </Text>
       </View>

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { IconSquare } from '../../components/IconSquare';
 import { TapNumber } from '../../components/keg/TapNumber';
 import { PressableScale } from '../../components/PressableScale';
+import { StationStatusBadge } from '../../components/StationStatusBadge';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Station } from '../../services/stations';
-import { StationStatusBadge, useLastSeenText } from './stationStatus';
+import { useLastSeenText } from './stationStatus';
 import { getTapState, needsAttention, TAP_STATE_TONES } from './tapState';
 
 export function StationCard({ station }: { station: Station }) {
@@ -30,7 +31,7 @@ export function StationCard({ station }: { station: Station }) {
           </Text>
           <Text variant="secondary">{getLastSeenText(station)}</Text>
         </View>
-        <StationStatusBadge station={station} />
+        <StationStatusBadge online={station.online} />
       </View>
       <View aria-hidden className="flex-row flex-wrap gap-1.5">
         {station.taps.map((tap) => {

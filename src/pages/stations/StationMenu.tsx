@@ -3,7 +3,6 @@ import ArchiveBox from 'iconsax-react-nativejs/dist/esm/ArchiveBox';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Key from 'iconsax-react-nativejs/dist/esm/Key';
 import More from 'iconsax-react-nativejs/dist/esm/More';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -11,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { Sheet } from '../../components/sheets/Sheet';
+import { useNamedSheets } from '../../hooks/useNamedSheets';
 import { useRetireStation, useRotateStationKey, type Station } from '../../services/stations';
 import { AddTapsSheet } from './AddTapsSheet';
 import { ApiKeyPanel } from './ApiKeyPanel';
@@ -29,11 +29,7 @@ export function StationMenu({ station }: { station: Station }) {
   const { t } = useTranslation(['stations', 'common']);
   const rotateKey = useRotateStationKey(station.id);
   const retireStation = useRetireStation(station.id);
-  const [openSheet, setOpenSheet] = useState<SheetName>();
-  const bindSheet = (name: SheetName) => ({
-    visible: openSheet === name,
-    onClose: () => setOpenSheet(undefined),
-  });
+  const { openSheet, getSheetProps } = useNamedSheets<SheetName>();
   // A retired station's key is still accepted for reports, so it can still be replaced.
   const actions = ACTIONS.filter(({ value }) => !station.retiredAt || value === 'rotate');
 
@@ -43,18 +39,18 @@ export function StationMenu({ station }: { station: Station }) {
         icon={More}
         label={t('common:actions.more')}
         write
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <OptionSheet
-        {...bindSheet('menu')}
+        {...getSheetProps('menu')}
         title={station.name}
         options={actions.map((action) => ({ ...action, label: t(`${action.value}.action`) }))}
-        onSelect={setOpenSheet}
+        onSelect={openSheet}
       />
-      <RenameSheet station={station} {...bindSheet('rename')} />
-      <AddTapsSheet station={station} {...bindSheet('addTaps')} />
+      <RenameSheet station={station} {...getSheetProps('rename')} />
+      <AddTapsSheet station={station} {...getSheetProps('addTaps')} />
       <ConfirmSheet
-        {...bindSheet('rotate')}
+        {...getSheetProps('rotate')}
         title={t('rotate.title')}
         message={t('rotate.message')}
         confirmLabel={t('rotate.confirm')}
@@ -70,7 +66,7 @@ export function StationMenu({ station }: { station: Station }) {
         {rotateKey.data && <ApiKeyPanel apiKey={rotateKey.data.apiKey} />}
       </Sheet>
       <ConfirmSheet
-        {...bindSheet('retire')}
+        {...getSheetProps('retire')}
         title={t('retire.title', { name: station.name })}
         message={t('retire.message')}
         confirmLabel={t('retire.confirm')}

@@ -2,24 +2,23 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findById } from '../../../dev/fakeApi/errors';
 import { kegsStore, stationsStore } from '../../../dev/fakeApi/state/taproom';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const openStation = () =>
   renderApp({ user: 'manager', route: 'StationDetail', params: { stationId: 'station-main' } });
 
 async function openStationAction(name: string) {
   const app = await openStation();
-  await press('More actions');
-  await press(name);
+  await pressButtons('More actions');
+  await pressButtons(name);
   return app;
 }
 
 async function openReplacement(tapNumber: number) {
   const app = await openStation();
-  await press(new RegExp(`^Tap ${tapNumber},`));
-  await press('Replace keg');
+  await pressButtons(new RegExp(`^Tap ${tapNumber},`));
+  await pressButtons('Replace keg');
   await screen.findByText(`Keg for tap ${tapNumber}`);
   return app;
 }
@@ -46,7 +45,7 @@ test("a new station's key can be copied", async () => {
   const { device } = await renderApp({ user: 'manager', route: 'StationForm' });
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Terrace');
   fireEvent.changeText(screen.getByLabelText('Number of taps'), '2');
-  await press('Add station');
+  await pressButtons('Add station');
 
   const copyButton = await screen.findByRole('button', { name: 'Copy key' });
 
@@ -57,10 +56,10 @@ test("a new station's key can be copied", async () => {
 
 test('a replaced key is shown until its sheet closes', async () => {
   await openStationAction('Replace key');
-  await press('Create a new key');
+  await pressButtons('Create a new key');
   await screen.findByText(/^station-key/);
 
-  await press('Done');
+  await pressButtons('Done');
 
   await waitFor(() => expect(screen.queryByText(/^station-key/)).toBeNull());
 });
@@ -69,7 +68,7 @@ test('a renamed station shows its new name', async () => {
   await openStationAction('Rename');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Garden');
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(await screen.findByRole('heading', { name: 'Garden' })).toBeOnTheScreen();
 });
@@ -77,7 +76,7 @@ test('a renamed station shows its new name', async () => {
 test('an added tap appears on the wall', async () => {
   await openStationAction('Add taps');
 
-  await press('Add');
+  await pressButtons('Add');
 
   expect(await screen.findByRole('button', { name: 'Tap 4, No keg' })).toBeOnTheScreen();
 });
@@ -85,7 +84,7 @@ test('an added tap appears on the wall', async () => {
 test('a retired station has no taps to change', async () => {
   await openStationAction('Retire station');
 
-  await press('Retire');
+  await pressButtons('Retire');
 
   expect(await screen.findByText('This station is retired')).toBeOnTheScreen();
 });
@@ -100,7 +99,7 @@ test('the attention filter hides the taps that pour normally', async () => {
 
 test('a disabled tap is marked on the wall', async () => {
   await openStation();
-  await press(/^Tap 1,/);
+  await pressButtons(/^Tap 1,/);
 
   fireEvent.press(await screen.findByRole('switch', { name: 'Tap switched on' }));
 
@@ -109,9 +108,9 @@ test('a disabled tap is marked on the wall', async () => {
 
 test('marking a tap cleaned clears its flag', async () => {
   await openStation();
-  await press(/^Tap 2,.*Cleaning due/);
+  await pressButtons(/^Tap 2,.*Cleaning due/);
 
-  await press('Mark as cleaned');
+  await pressButtons('Mark as cleaned');
 
   expect(await screen.findByText('Last cleaned just now')).toBeOnTheScreen();
 });
@@ -119,7 +118,7 @@ test('marking a tap cleaned clears its flag', async () => {
 test('a low keg is finished and replaced from stock by default', async () => {
   const { api } = await openReplacement(2);
 
-  await press('Put on tap 2');
+  await pressButtons('Put on tap 2');
 
   await screen.findByText('The keg is on tap 2');
   expect(api.getRequests('post', '/taps/{tap_id}/replace-keg')[0]?.body).toEqual({
@@ -132,7 +131,7 @@ test('a low keg is finished and replaced from stock by default', async () => {
 test('without stock of its product a keg is replaced by a new one, and keeps its contents', async () => {
   const { api } = await openReplacement(1);
 
-  await press('Put on tap 1');
+  await pressButtons('Put on tap 1');
 
   expect(await screen.findByLabelText(/^Tap 1, Someș Pils, 50.L/)).toBeOnTheScreen();
   expect(findById(api.read(kegsStore), 'keg-pils').remainingMl).toBe(21_000);
@@ -142,10 +141,10 @@ test('a replacement that is retried after a lost response adds one keg', async (
   const { api } = await openReplacement(1);
   const kegCount = api.read(kegsStore).length;
   api.failNext('post', '/taps/{tap_id}/replace-keg', 'lostResponse');
-  await press('Put on tap 1');
+  await pressButtons('Put on tap 1');
   await advanceTime(20_000);
 
-  await press('Put on tap 1');
+  await pressButtons('Put on tap 1');
 
   expect(await screen.findByText(/has just been changed/)).toBeOnTheScreen();
   expect(api.read(kegsStore)).toHaveLength(kegCount + 1);

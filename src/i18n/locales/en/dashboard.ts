@@ -2,7 +2,6 @@ export const dashboard = {
   switchVenue: 'Switch venue',
   today: 'Today',
   updated: 'Today · updated {{time}}',
-  onlineCount: '{{onlineCount}} of {{stationCount}} online',
   totals: { volume: 'Poured', revenue: 'Revenue, {{currency}}', sessions: 'Sessions' },
   chart: {
     title: 'Litres per hour',
@@ -34,19 +33,9 @@ export const dashboard = {
     allTaps_one: 'See the tap',
     allTaps_other: 'All {{count}} taps',
     showFewer: 'Show fewer',
-    tap: 'Tap {{number}}',
-    empty: 'Empty',
+
     minutesLeft: 'about {{count}}\u00a0min',
     hoursLeft: 'about {{count}}\u00a0h',
-  },
-  stations: {
-    title: 'Stations',
-    online: 'Online',
-    offline: 'Offline',
-    tapCount_one: '{{count}} tap',
-    tapCount_other: '{{count}} taps',
-    lastSeen: 'Last seen {{time}}',
-    neverSeen: 'Not connected yet',
   },
   activity: {
     title: 'Activity',

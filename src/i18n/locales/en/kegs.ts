@@ -18,7 +18,7 @@ export const kegs = {
     },
     finished: {
       title: 'No finished kegs yet',
-      message: 'Each empty keg appears here with its yield.',
+      message: 'Empty kegs appear here. Open one to see its yield.',
     },
   },
   form: {

@@ -3,10 +3,6 @@ export const people = {
   tabs: { staff: 'Staff', invitations: 'Invitations', users: 'Users' },
   search: 'Search by name or email',
   you: '{{name}} (you)',
-  cards: {
-    virtual: 'Virtual card ·· {{last4}}',
-    physical: 'Card ·· {{last4}}',
-  },
   newestFirst: 'Newest first',
   ageCheck: 'Age check',
   roleDescriptions: {

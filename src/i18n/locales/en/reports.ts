@@ -146,18 +146,5 @@ export const reports = {
       productCount_one: '{{count}} product',
       productCount_other: '{{count}} products',
     },
-    options: {
-      pale: 'pale',
-      gold: 'gold',
-      amber: 'amber',
-      red: 'red',
-      brown: 'brown',
-      black: 'black',
-      tasting: 'tasting',
-      waste: 'waste',
-      cleaning: 'cleaning',
-      operator: 'operator',
-      manager: 'manager',
-    },
   },
 };

@@ -4,17 +4,12 @@ export const sessions = {
   statuses: { open: 'Open', closed: 'Closed' },
   unnamedGuest: 'Guest',
   guest: 'Guest ·· {{last4}}',
-  cardKinds: {
-    virtual: 'Virtual card ·· {{last4}}',
-    physical: 'Card ·· {{last4}}',
-    service: 'Service card ·· {{last4}}',
-  },
   since: 'Since {{time}}',
   uncharged: 'Uncharged',
   empty: {
     open: {
       title: 'No open sessions',
-      message: 'A session opens with a card’s first pour, and closes after 30 minutes without one.',
+      message: "A session opens with a card's first pour, and closes after 30 minutes without one.",
     },
     closed: {
       title: 'No closed sessions yet',
@@ -48,7 +43,6 @@ export const sessions = {
     success: 'Session closed',
   },
   pour: {
-    tap: 'Tap {{number}}',
     volume: 'Volume',
     price: 'Price per 100 ml',
     cost: 'Charged',
@@ -60,14 +54,14 @@ export const sessions = {
     action: 'Void pour',
     title: 'Void this pour?',
     message:
-      '{{amount}} goes back to the card, and the pour leaves the session and the drink count. The keg stays as it is. This can’t be undone.',
+      "{{amount}} goes back to the card, and the pour leaves the session and the drink count. The keg stays as it is. This can't be undone.",
     placeholder: 'All foam, wrong beer…',
     success: 'Pour voided',
   },
   unbilled: {
     title: 'Unbilled pours',
     explanation:
-      'These taps poured more than the card could be charged for. Open the card to settle it with an adjustment. If one tap keeps appearing, check its valve.',
+      'More was poured than the card was charged for. To settle one, open its card and adjust the balance, unless a colleague already has. It stays listed.',
     holderChanged: 'Card returned or unlinked since',
     emptyTitle: 'Every pour was billed in full',
     emptyMessage: 'Beer that a tap pours beyond its authorisation appears here.',
@@ -75,10 +69,8 @@ export const sessions = {
   service: {
     title: 'Service pours',
     periods: { today: 'Today', week: '7 days', month: '30 days' },
-    purposes: { tasting: 'Tasting', waste: 'Waste', cleaning: 'Cleaning' },
     byPerson: 'By person',
     everyone: 'Show everyone',
-    deletedAccount: 'Deleted account',
     emptyTitle: 'No service pours in this period',
     emptyMessage:
       'Tasting, waste and line cleaning appear here, by the person whose card was used.',

@@ -48,10 +48,10 @@ export const ageVerifications = {
     submit: 'Aprobă',
     birthYearPlaceholder: 'De exemplu 1994',
     birthYearFormat: 'Scrie anul cu patru cifre, de exemplu 1994',
-    birthdayPassed: 'Ziua de naștere a trecut anul acesta',
+    birthdayPassed: 'A împlinit deja vârsta anul acesta',
     userValidity: 'Valabilă 12 luni, doar în acest local.',
     guestValidity:
-      'Valabilă până la închiderea zilei sau până la returnarea ori asocierea cardului.',
+      'Valabilă până la sfârșitul zilei de lucru, dacă între timp cardul nu este returnat sau asociat.',
     success: 'Vârstă verificată',
   },
   statusWithReason: '{{status}}. Motiv: {{reason}}',

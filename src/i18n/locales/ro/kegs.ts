@@ -24,7 +24,7 @@ export const kegs = {
     },
     finished: {
       title: 'Niciun butoi terminat',
-      message: 'Fiecare butoi golit apare aici, cu randamentul lui.',
+      message: 'Butoaiele golite apar aici. Deschide unul ca să îi vezi randamentul.',
     },
   },
   form: {
@@ -75,7 +75,7 @@ export const kegs = {
   usage: {
     title: 'Consum',
     yield: 'Randament',
-    revenue: 'Încasări',
+    revenue: 'Venit',
     soldMl: 'Vândut',
     serviceMl: 'Degustări și pierderi',
     unbilledMl: 'Nefacturat',
@@ -87,6 +87,6 @@ export const kegs = {
     title: 'Istoricul nivelului',
     corrected: 'Nivel corectat',
     emptied: 'Marcat ca gol',
-    previous: 'de la {{volume}}',
+    previous: 'înainte: {{volume}}',
   },
 };

@@ -14,6 +14,6 @@ export const manage = {
     ServicePours: 'Turnări de serviciu',
     Reports: 'Rapoarte',
     AuditLog: 'Jurnal de modificări',
-    VenueSettings: 'Setări local',
+    VenueSettings: 'Setările localului',
   },
 };

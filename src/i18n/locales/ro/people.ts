@@ -3,10 +3,6 @@ export const people = {
   tabs: { staff: 'Echipă', invitations: 'Invitații', users: 'Clienți' },
   search: 'Caută după nume sau e-mail',
   you: '{{name}} (tu)',
-  cards: {
-    virtual: 'Card virtual ·· {{last4}}',
-    physical: 'Card ·· {{last4}}',
-  },
   newestFirst: 'Cei mai noi',
   ageCheck: 'Verificarea vârstei',
   roleDescriptions: {
@@ -51,7 +47,7 @@ export const people = {
     action: 'Părăsește {{venue}}',
     title: 'Părăsești {{venue}}?',
     message:
-      'Pierzi ecranele personalului, iar cardurile tale de serviciu nu mai funcționează. Ca să revii, ai nevoie de o invitație nouă.',
+      'Nu mai ai acces la ecranele echipei, iar cardurile tale de serviciu nu mai funcționează. Ca să revii, ai nevoie de o invitație nouă.',
     confirm: 'Părăsește',
     success: 'Ai părăsit {{venue}}',
   },

@@ -15,7 +15,7 @@ export const products = {
     name: 'Nume',
     style: 'Stil',
     stylePlaceholder: 'Pilsner, IPA, cidru…',
-    abv: 'Alcool',
+    abv: 'Concentrație alcoolică',
     price: 'Preț pe 100 ml',
     priceHint: 'Un pahar de {{volume}} costă {{price}}',
     alcoholic: 'Băutură alcoolică',
@@ -24,7 +24,7 @@ export const products = {
     created: 'Produs adăugat',
   },
   colors: {
-    pale: 'Pai',
+    pale: 'Galben pai',
     gold: 'Auriu',
     amber: 'Arămiu',
     red: 'Roșu',

@@ -3,12 +3,7 @@ export const sessions = {
   tabs: { open: 'Deschise', closed: 'Închise' },
   statuses: { open: 'Deschisă', closed: 'Închisă' },
   unnamedGuest: 'Client',
-  guest: 'Client ·· {{last4}}',
-  cardKinds: {
-    virtual: 'Card virtual ·· {{last4}}',
-    physical: 'Card ·· {{last4}}',
-    service: 'Card de serviciu ·· {{last4}}',
-  },
+  guest: 'Client\u00a0··\u00a0{{last4}}',
   since: 'De la {{time}}',
   uncharged: 'Netaxat',
   empty: {
@@ -49,12 +44,11 @@ export const sessions = {
     success: 'Sesiune închisă',
   },
   pour: {
-    tap: 'Robinetul {{number}}',
     volume: 'Volum',
-    price: 'Preț la 100 ml',
+    price: 'Preț pe 100 ml',
     cost: 'Taxat',
     unbilled: 'Nefacturat',
-    unbilledVolume: '{{volume}} nefacturați',
+    unbilledVolume: 'Nefacturat: {{volume}}',
     voided: 'Anulată',
   },
   voiding: {
@@ -68,7 +62,7 @@ export const sessions = {
   unbilled: {
     title: 'Turnări nefacturate',
     explanation:
-      'La aceste turnări a curs mai mult decât s-a putut taxa. Deschide cardul ca să regularizezi printr-o ajustare. Dacă un robinet apare des, verifică-i valva.',
+      'A curs mai mult decât s-a taxat. Deschide cardul și ajustează soldul, dacă n-a făcut-o deja un coleg. Turnarea rămâne în listă.',
     holderChanged: 'Card returnat sau dezasociat între timp',
     emptyTitle: 'Toate turnările au fost facturate integral',
     emptyMessage: 'Aici apare berea care curge peste volumul autorizat.',
@@ -76,10 +70,8 @@ export const sessions = {
   service: {
     title: 'Turnări de serviciu',
     periods: { today: 'Astăzi', week: '7 zile', month: '30 de zile' },
-    purposes: { tasting: 'Degustare', waste: 'Pierderi', cleaning: 'Curățare' },
     byPerson: 'Pe persoane',
     everyone: 'Arată-i pe toți',
-    deletedAccount: 'Cont șters',
     emptyTitle: 'Nicio turnare de serviciu în această perioadă',
     emptyMessage:
       'Degustările, pierderile și curățarea liniilor apar aici, pe numele celui al cărui card a fost folosit.',

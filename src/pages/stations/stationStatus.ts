@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { useFormat } from '../../hooks/useFormat';
 import type { Station } from '../../services/stations';
 
@@ -14,10 +13,4 @@ export function useLastSeenText() {
     lastSeenAt
       ? t('status.lastSeen', { time: format.relativeTime(lastSeenAt) })
       : t('status.neverSeen');
-}
-
-export function StationStatusBadge({ station }: { station: Station }) {
-  const { t } = useTranslation('stations');
-  if (station.online) return <Badge label={t('status.online')} tone="success" />;
-  return <Badge label={t('status.offline')} tone="danger" />;
 }

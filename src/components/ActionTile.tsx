@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge as CountBadge } from 'react-native-paper';
 
 import { useAsyncPress } from '../hooks/useAsyncPress';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useWriteBlock } from '../hooks/useWriteBlock';
 import type { Tone } from '../theme/colors';
 import { fontFamilies } from '../theme/typography';
 import type { IconComponent } from './Icon';
@@ -33,16 +32,15 @@ export function ActionTile({
   disabled = false,
   write = false,
 }: ActionTileProps) {
-  const { t } = useTranslation();
   const { handlePress, isPending } = useAsyncPress(onPress);
   const isNarrow = useIsNarrowWindow();
-  const isBlockedOffline = !useIsOnline() && write;
+  const blockReason = useWriteBlock(write);
 
   return (
     <PressableScale
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
-      accessibilityHint={isBlockedOffline ? t('offline.title') : undefined}
-      disabled={disabled || isPending || isBlockedOffline}
+      accessibilityHint={blockReason}
+      disabled={disabled || isPending || Boolean(blockReason)}
       onPress={handlePress}
       className="grow items-center gap-2 rounded-[18px] bg-surface px-0.5 pb-2.5 pt-3"
     >

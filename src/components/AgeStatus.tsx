@@ -27,11 +27,11 @@ export function useAgeStatus(verification: Verification, timeZone?: string) {
   const isRejected = verification.status === 'revoked' && !verification.verifiedAt;
   const status = isRejected ? 'rejected' : verification.status;
   const { icon, tone, dateField } = APPEARANCES[status];
-  const moment = verification[dateField] ?? verification.createdAt;
+  const timestamp = verification[dateField] ?? verification.createdAt;
   // A walk-in guest's verification lasts hours, and a customer's a year.
   const date = verification.userId
-    ? format.datePattern(moment, 'd MMM yyyy')
-    : format.dateTime(moment);
+    ? format.datePattern(timestamp, 'd MMM yyyy')
+    : format.dateTime(timestamp);
   return {
     icon,
     tone,

@@ -58,7 +58,7 @@ export function BarChart({ title, summary, bars, highlightedIndex }: BarChartPro
         <Text variant="rowTitle" role="heading">
           {title}
         </Text>
-        <Text variant={selectedBar ? 'label' : 'secondary'} aria-live="polite">
+        <Text variant={selectedBar ? 'label' : 'secondary'}>
           {selectedBar?.description ?? summary}
         </Text>
       </View>

@@ -1,11 +1,10 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useAsyncPress } from '../hooks/useAsyncPress';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useWriteBlock } from '../hooks/useWriteBlock';
 import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconComponent } from './Icon';
@@ -52,22 +51,21 @@ export function Button({
   accessibilityLabel = label,
   className = '',
 }: ButtonProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { handlePress, isPending } = useAsyncPress(onPress);
-  const isBlockedOffline = !useIsOnline() && write;
+  const blockReason = useWriteBlock(write);
   const isBusy = loading || isPending;
   const isSmall = size === 'small';
   const { background, foreground } = VARIANTS[variant];
-  const leadingIcon = isBlockedOffline ? CloudCross : icon;
+  const leadingIcon = blockReason ? CloudCross : icon;
   const shape = isSmall ? 'min-h-11 rounded-full px-4' : 'min-h-14 rounded-button px-[18px]';
 
   return (
     <PressableScale
       aria-label={accessibilityLabel}
-      accessibilityHint={isBlockedOffline ? t('offline.title') : undefined}
+      accessibilityHint={blockReason}
       aria-busy={isBusy}
-      disabled={disabled || isBusy || isBlockedOffline}
+      disabled={disabled || isBusy || Boolean(blockReason)}
       onPress={handlePress}
       className={`flex-row items-center justify-center gap-2 py-1.5 ${shape} ${className}`}
       style={background && { backgroundColor: colors[background] }}
@@ -84,9 +82,9 @@ export function Button({
         >
           {label}
         </Text>
-        {isBlockedOffline && (
+        {blockReason && (
           <Text variant="caption" color={foreground}>
-            {t('offline.title')}
+            {blockReason}
           </Text>
         )}
       </View>

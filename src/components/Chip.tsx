@@ -19,7 +19,7 @@ interface ChipProps {
 
 export function Chip({ label, onPress, selected = false, icon, dropdown, onSurface }: ChipProps) {
   const foreground = selected ? 'onPrimary' : 'text';
-  const restingBackground = onSurface ? 'bg-field' : 'bg-surface';
+  const unselectedBackground = onSurface ? 'bg-field' : 'bg-surface';
   return (
     <PressableScale
       role={dropdown ? 'button' : 'checkbox'}
@@ -29,7 +29,7 @@ export function Chip({ label, onPress, selected = false, icon, dropdown, onSurfa
       className="min-h-11 min-w-11 max-w-full justify-center py-1"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${selected ? 'bg-primary' : restingBackground}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${selected ? 'bg-primary' : unselectedBackground}`}
       >
         {icon && <Icon icon={icon} size={16} color={foreground} />}
         <Text variant="label" color={foreground} numberOfLines={1} className="shrink">

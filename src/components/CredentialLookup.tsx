@@ -23,7 +23,7 @@ export function CredentialLookup({ onCredential, paused, ...reader }: Credential
   const [errorMessage, setErrorMessage] = useState<string>();
   useFocusEffect(useCallback(() => () => setErrorMessage(undefined), []));
 
-  async function lookUp(credential: Schemas['Credential']) {
+  async function submitCredential(credential: Schemas['Credential']) {
     setErrorMessage(undefined);
     setIsPending(true);
     try {
@@ -39,7 +39,7 @@ export function CredentialLookup({ onCredential, paused, ...reader }: Credential
     <>
       <OfflineBanner />
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <CredentialReader {...reader} paused={paused || isPending} onCredential={lookUp} />
+      <CredentialReader {...reader} paused={paused || isPending} onCredential={submitCredential} />
     </>
   );
 }

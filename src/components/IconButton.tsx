@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useAsyncPress } from '../hooks/useAsyncPress';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useWriteBlock } from '../hooks/useWriteBlock';
 import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconComponent } from './Icon';
@@ -37,18 +36,17 @@ export function IconButton({
   disabled = false,
   write = false,
 }: IconButtonProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { handlePress, isPending } = useAsyncPress(onPress);
-  const isBlockedOffline = !useIsOnline() && write;
+  const blockReason = useWriteBlock(write);
   const { background, foreground } = VARIANTS[variant];
 
   return (
     <PressableScale
       aria-label={label}
-      accessibilityHint={isBlockedOffline ? t('offline.title') : undefined}
+      accessibilityHint={blockReason}
       aria-busy={isPending}
-      disabled={disabled || isPending || isBlockedOffline}
+      disabled={disabled || isPending || Boolean(blockReason)}
       onPress={handlePress}
       className="size-11 items-center justify-center rounded-full"
       style={background && { backgroundColor: colors[background] }}

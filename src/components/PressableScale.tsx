@@ -18,10 +18,10 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 /** The base of every control. It dims while pressed, and shrinks unless motion is reduced. */
 export function PressableScale({ style, role = 'button', ...props }: PressableScaleProps) {
   const pressedScale = useReducedMotion() ? 1 : motion.pressScale;
-  const restingOpacity = props.disabled && !props['aria-busy'] ? 0.5 : 1;
+  const idleOpacity = props.disabled && !props['aria-busy'] ? 0.5 : 1;
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity - 0.2 * pressProgress.get(),
+    opacity: idleOpacity - 0.2 * pressProgress.get(),
     transform: [{ scale: 1 - (1 - pressedScale) * pressProgress.get() }],
   }));
 

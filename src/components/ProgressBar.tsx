@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
-import { beerColors, type BeerColor, type ColorToken } from '../theme/colors';
+import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface ProgressBarProps {
@@ -10,21 +10,20 @@ interface ProgressBarProps {
   /** Read by screen readers. */
   label: string;
   color?: ColorToken;
-  /** Takes precedence over `color`. */
-  beerColor?: BeerColor | null;
 }
 
 const HEIGHT = 7;
 
-export function ProgressBar({ progress, label, color = 'accent', beerColor }: ProgressBarProps) {
+export function ProgressBar({ progress, label, color = 'accent' }: ProgressBarProps) {
   const { colors } = useTheme();
+  const clampedProgress = Math.min(Math.max(progress, 0), 1);
   return (
     <View style={{ height: HEIGHT }}>
       <PaperProgressBar
         accessibilityLabel={label}
-        animatedValue={Math.min(Math.max(progress, 0), 1)}
-        progress={Math.min(Math.max(progress, 0), 1)}
-        color={beerColor ? beerColors[beerColor] : colors[color]}
+        animatedValue={clampedProgress}
+        progress={clampedProgress}
+        color={colors[color]}
         style={{ height: HEIGHT, borderRadius: HEIGHT, backgroundColor: colors.border }}
       />
     </View>

@@ -125,7 +125,7 @@ export function formatTimestamp(input: DateInput, context: DateContext): string 
 }
 
 /** `25 minutes`, in the largest unit that fits. */
-export function formatDuration(durationMs: number, { language }: DateContext): string {
+function formatDuration(durationMs: number, { language }: DateContext): string {
   const duration = formatDistanceStrict(0, durationMs, { locale: LOCALES[language] });
   if (language !== 'ro') return duration;
   // date-fns omits the preposition that Romanian puts after counts of 20 and more.

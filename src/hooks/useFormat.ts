@@ -5,7 +5,6 @@ import { formatDateRange, type DateRange } from '../domain/dateRange';
 import {
   formatDateTime,
   formatDayHeading,
-  formatDuration,
   formatLongDate,
   formatPattern,
   formatRelativeTime,
@@ -54,7 +53,7 @@ function createFormatters(context: DateContext) {
     timeOrDate: (input: DateInput) => formatTimeOrDate(input, context),
     timestamp: (input: DateInput) => formatTimestamp(input, context),
     relativeTime: (input: DateInput) => formatRelativeTime(input, context),
-    duration: (durationMs: number) => formatDuration(durationMs, context),
+
     datePattern: (input: DateInput, pattern: string) => formatPattern(input, pattern, context),
     dateRange: (range: DateRange | null) => formatDateRange(range, context),
   };

@@ -6,21 +6,19 @@ import { Screen, type ScreenProps } from '../Screen';
 import { DiscardSheet } from '../sheets/DiscardSheet';
 import { SubmitButton } from './SubmitButton';
 
-interface FormScreenProps extends Omit<ScreenProps, 'scroll' | 'onRefresh'> {
+interface FormScreenProps extends Omit<ScreenProps, 'scroll' | 'onRefresh' | 'footer'> {
   form: FormControls;
   submitLabel: string;
-  destructive?: boolean;
 }
 
 /**
  * A screen whose submit button stays above the keyboard, and which asks before any way of leaving
- * discards typed input. `footer` appears below the submit button.
+ * discards typed input.
  */
 export function FormScreen({
   form,
   submitLabel,
-  destructive,
-  footer,
+
   children,
   ...screen
 }: FormScreenProps) {
@@ -35,19 +33,7 @@ export function FormScreen({
   });
 
   return (
-    <Screen
-      {...screen}
-      footer={
-        <>
-          <SubmitButton
-            form={form}
-            label={submitLabel}
-            variant={destructive ? 'danger' : 'primary'}
-          />
-          {footer}
-        </>
-      }
-    >
+    <Screen {...screen} footer={<SubmitButton form={form} label={submitLabel} />}>
       {children}
       <DiscardSheet
         visible={isConfirmingDiscard}

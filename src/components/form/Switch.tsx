@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useWriteBlock } from '../../hooks/useWriteBlock';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PressableScale } from '../PressableScale';
 
@@ -18,17 +17,16 @@ interface SwitchProps {
 
 /** The platform's switch inside a 44-point press target. */
 export function Switch({ label, value, onChange, disabled = false, write = false }: SwitchProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const isBlockedOffline = !useIsOnline() && write;
+  const blockReason = useWriteBlock(write);
 
   return (
     <PressableScale
       role="switch"
       aria-label={label}
       aria-checked={value}
-      accessibilityHint={isBlockedOffline ? t('offline.title') : undefined}
-      disabled={disabled || isBlockedOffline}
+      accessibilityHint={blockReason}
+      disabled={disabled || Boolean(blockReason)}
       onPress={() => onChange(!value)}
       className="min-h-11 min-w-11 items-center justify-center"
     >

@@ -27,12 +27,12 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const restingFrame = isFocused ? 'border-accent bg-surface' : 'border-field bg-field';
+  const validFrameClassName = isFocused ? 'border-accent bg-surface' : 'border-field bg-field';
 
   return (
     <Field label={label} hint={hint} error={error}>
       <View
-        className={`flex-row items-center gap-2.5 rounded-field border-2 px-3 ${error ? 'border-danger bg-surface' : restingFrame}`}
+        className={`flex-row items-center gap-2.5 rounded-field border-2 px-3 ${error ? 'border-danger bg-surface' : validFrameClassName}`}
       >
         {icon && <Icon icon={icon} color="textSecondary" />}
         <TextInput

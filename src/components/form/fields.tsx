@@ -60,8 +60,7 @@ export function FormSwitchField<Values extends FormikValues>({
   name,
   label,
   hint,
-  disabled,
-}: BindingProps<Values> & LabelProps & { disabled?: boolean }) {
+}: BindingProps<Values> & LabelProps) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-0.5">
@@ -71,7 +70,7 @@ export function FormSwitchField<Values extends FormikValues>({
       <Switch
         label={label}
         value={Boolean(form.values[name])}
-        disabled={disabled}
+
         onChange={(value) => void form.setFieldValue(name, value)}
       />
     </View>

@@ -69,7 +69,7 @@ export function NewKegFields<Values extends NewKegValues>({
   );
 }
 
-/** Stands in for `NewKegFields` at a venue without products. */
+/** Replaces `NewKegFields` at a venue without products. */
 export function NoProductsState({ onLeave }: { onLeave?: () => void }) {
   const { t } = useTranslation(['kegs', 'products']);
   const navigation = useAppNavigation();

@@ -10,6 +10,7 @@ import type { Device } from '../src/device/types';
 
 import { createFakeApi } from './fakeApi';
 import { createFakeDevice } from './fakeDevice';
+import { emulateFontScale } from './fontScale';
 import { DevPanel } from './panel/DevPanel';
 import type { DevTools } from './panel/devTools';
 import { createFakeTools } from './panel/fakeTools';
@@ -49,6 +50,8 @@ function connectBackend() {
 
 const { tools, ...backend } = connectBackend();
 const isPanelHidden = IS_BROWSER && localStorage.getItem('halba.dev.isPanelHidden');
+const fontScale = IS_BROWSER && localStorage.getItem('halba.dev.fontScale');
+if (fontScale) emulateFontScale(Number(fontScale));
 
 registerRootComponent(
   createApp({

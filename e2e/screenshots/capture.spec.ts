@@ -10,8 +10,9 @@ import TEST_LOGINS from '../../dev/testLogins.json';
 import type { Preferences } from '../../src/redux/preferencesSlice';
 import { signIn } from '../support/api';
 import { expect, test, type OpenApp } from '../support/fixtures';
+import { findAccessibilityViolations } from './accessibility';
 import { writeContactSheet, type Capture } from './contactSheet';
-import { CONTENT_STATE, OTHER_DATA_STATES, type DataState } from './dataStates';
+import { CONTENT_STATES, OTHER_DATA_STATES, type DataState } from './dataStates';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, '../scenes');
@@ -60,6 +61,7 @@ async function openScene(openApp: OpenApp, scene: Scene, state: DataState) {
 
 async function captureVariants(page: Page) {
   const captures: Capture[] = [];
+  const violations = new Set<string>();
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const preferences of PREFERENCES) {
@@ -67,23 +69,26 @@ async function captureVariants(page: Page) {
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       const caption = `${viewport.width} ${preferences.language} ${preferences.appearance}`;
       captures.push({ caption, image: await page.screenshot() });
+      for (const violation of await findAccessibilityViolations(page))
+        violations.add(`At ${viewport.width}: ${violation}`);
     }
   }
-  return captures;
+  return { captures, violations: [...violations] };
 }
 
 for (const scene of loadScenes()) {
   const hasDataStates = scene.hasDataStates ?? !scene.interact;
-  for (const state of [CONTENT_STATE, ...(hasDataStates ? OTHER_DATA_STATES : [])]) {
+  for (const state of [...CONTENT_STATES, ...(hasDataStates ? OTHER_DATA_STATES : [])]) {
     test(`${scene.name} @${state.name}`, async ({ openApp, browser }) => {
       const page = await openScene(openApp, scene, state);
 
-      const captures = await captureVariants(page);
+      const { captures, violations } = await captureVariants(page);
       const filePath = path.join(OUTPUT_DIRECTORY, state.name, `${scene.name}.png`);
       await writeContactSheet(browser, filePath, captures, PREFERENCES.length);
 
       await expect(page.locator('#root')).not.toHaveText('');
       await page.unrouteAll({ behavior: 'ignoreErrors' });
+      expect(violations).toEqual([]);
     });
   }
 }

@@ -17,6 +17,7 @@ function interceptData(handler: (route: Route) => unknown) {
 
 async function respondWithEmptyList(route: Route) {
   const response = await route.fetch();
+  if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
   const body = await response.json();
   await route.fulfill({
     response,
@@ -36,7 +37,14 @@ function respondWithError(route: Route) {
   });
 }
 
-export const CONTENT_STATE: DataState = { name: 'content' };
+export const CONTENT_STATES: DataState[] = [
+  { name: 'content' },
+  {
+    name: 'large-text',
+    beforeLoad: (page) =>
+      page.addInitScript(() => localStorage.setItem('halba.dev.fontScale', '2')),
+  },
+];
 
 export const OTHER_DATA_STATES: DataState[] = [
   { name: 'loading', beforeLoad: interceptData(() => undefined) },

@@ -21,6 +21,8 @@ export interface ScreenHeaderProps {
 }
 
 const LONG_TITLE_LENGTH = 18;
+/** The header does not scroll, so large text must leave room for the content. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 export function ScreenHeader({ title, subtitle, left, right, titleAction }: ScreenHeaderProps) {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ export function ScreenHeader({ title, subtitle, left, right, titleAction }: Scre
           variant={title && title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
           role={title ? 'heading' : undefined}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           className="shrink"
         >
           {title}

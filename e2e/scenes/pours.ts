@@ -24,7 +24,7 @@ async function serveCustomer(venue: TestVenue, customer: TestUser) {
 /** The virtual card of a customer with an open session. `presentCode` gets the code on screen. */
 function createTapScene(
   name: string,
-  presentCode: (tap: Tap, token: string, venue: TestVenue) => Promise<unknown>,
+  presentCode: (tap: Tap, token: string, venue: TestVenue, page: Page) => Promise<unknown>,
   { displayName = 'Ana Pop', venueName = 'Hala 9', productName = 'Someș Pils' } = {},
 ): Scene {
   let venue: TestVenue;
@@ -45,7 +45,7 @@ function createTapScene(
         (response) => response.url().endsWith('/me/card-token') && response.status() === 201,
       );
       await page.getByRole('tab', { name: 'Code' }).click();
-      await presentCode(tap, (await (await issue).json()).token, venue);
+      await presentCode(tap, (await (await issue).json()).token, venue, page);
     },
   };
 }
@@ -73,6 +73,21 @@ export const scenes: Scene[] = [
     await tap.authorise(token);
   }),
   createTapScene('virtual-card-pouring', (tap, token) => tap.authorise(token)),
+  createTapScene('virtual-card-unreported', async (tap, token, _venue, page) => {
+    // The server reports this status only two minutes after the authorisation.
+    await page.route('**/me/card-token/*', async (route) => {
+      const response = await route.fetch();
+      const body = (await response.text()).replace('"pouring"', '"unreported"');
+      await route.fulfill({ response, body });
+    });
+    await tap.authorise(token);
+  }),
+  createTapScene('virtual-card-covered', (_tap, _token, _venue, page) =>
+    page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }),
+  ),
   createTapScene('virtual-card-receipt', (tap, token) => tap.pour(token, 330)),
   createTapScene(
     'virtual-card-receipt-long-names',

@@ -251,6 +251,28 @@ describe('a pour', () => {
     expect(await screen.findByLabelText('Your QR code')).toBeOnTheScreen();
   });
 
+  test('gives way to the code when the phone is locked after its receipt', async () => {
+    await renderReceipt();
+
+    act(() => setAppState('background'));
+    act(() => setAppState('active'));
+
+    expect(await screen.findByLabelText('Your QR code')).toBeOnTheScreen();
+  });
+
+  test('that ends while the phone is locked still gets its receipt', async () => {
+    const { api } = await renderVirtualCard();
+    const reportPour = startPour(api.read, getShownToken());
+    await advanceSeconds(2);
+    act(() => setAppState('background'));
+    reportPour(330);
+
+    act(() => setAppState('active'));
+    await advanceSeconds(2);
+
+    expect(screen.getByRole('button', { name: 'Pour another' })).toBeOnTheScreen();
+  });
+
   test('of 0 ml returns to the code', async () => {
     const { api } = await renderVirtualCard();
 

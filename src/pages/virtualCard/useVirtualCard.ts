@@ -43,7 +43,9 @@ export function useVirtualCard() {
 
   // React Query keeps a status object until its content changes, so a new state shows again.
   const [dismissedUse, setDismissedUse] = useState<typeof latestUse>();
-  if (!isFocused && dismissedUse !== latestUse) setDismissedUse(latestUse);
+  // Whoever unlocks the phone after a receipt is at a tap again, and needs the code.
+  const shouldDismiss = latestUse?.status === 'settled' ? !isVisible : !isFocused;
+  if (shouldDismiss && dismissedUse !== latestUse) setDismissedUse(latestUse);
   const isPour = latestUse?.authorisation && latestUse.status !== 'cancelled';
 
   return {

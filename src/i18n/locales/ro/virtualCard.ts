@@ -22,7 +22,7 @@ export const virtualCard = {
     card_not_found: 'Nu ai încă un card aici. Arată acest cod la bar ca să primești unul.',
     card_blocked: 'Cardul tău este blocat în acest local. Întreabă la bar.',
     card_in_use: 'Cardul tău este încă folosit la un robinet. Termină mai întâi acea turnare.',
-    drink_limit_reached: 'Ai atins limita de băuturi de azi. Poți turna în continuare fără alcool.',
+    drink_limit_reached: 'Ai atins limita de băuturi de azi. Mai poți turna băuturi fără alcool.',
     tap_disabled: 'Robinetul este oprit. Încearcă altul.',
     tap_has_no_keg: 'Robinetul este gol. Încearcă altul.',
     other: 'Robinetul nu a putut porni. Încearcă din nou sau întreabă la bar.',
@@ -30,9 +30,9 @@ export const virtualCard = {
   pour: {
     pouring: 'Se toarnă',
     pouringAnnouncement: 'Se toarnă {{product}} la robinetul {{number}}',
-    price: 'La 100 ml',
+    price: 'Preț pe 100 ml',
     maxVolume: 'Cel mult',
-    unreported: 'Așteptăm robinetul',
+    unreported: 'Așteptăm confirmarea',
     unreportedMessage:
       'Robinetul nu a raportat încă această turnare. Plătești doar cât ai turnat, iar turnarea va apărea în istoric.',
     showCode: 'Arată codul',
@@ -45,7 +45,7 @@ export const virtualCard = {
   sessions: {
     title: 'Sesiune deschisă',
     titleSeveral: 'Sesiuni deschise',
-    since: '{{volume}} de la {{time}}',
+    since: '{{volume}} de la ora {{time}}',
     left: 'sold',
     drinksLeft: 'Băuturi rămase azi: {{left}} din {{limit}}',
     limitReached: 'Ai atins limita de băuturi de azi',

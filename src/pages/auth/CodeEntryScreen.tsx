@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Surface } from '../../components/Surface';
 import { Text } from '../../components/Text';
 import { useRouteParams } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 import { useCodeEntry } from './useCodeEntry';
@@ -16,6 +17,7 @@ import { useCodeEntry } from './useCodeEntry';
 export function CodeEntryScreen() {
   const { t } = useTranslation('auth');
   const { email } = useRouteParams('CodeEntry');
+  const isNarrow = useIsNarrowWindow();
   const { code, changeCode, submit, isComplete, isSubmitting, errorMessage } = useCodeEntry(email);
 
   return (
@@ -33,7 +35,7 @@ export function CodeEntryScreen() {
     >
       <Surface>
         <View accessible className="flex-row items-center gap-3 pb-1">
-          <IconSquare icon={SmsNotification} size={48} />
+          {!isNarrow && <IconSquare icon={SmsNotification} size={48} />}
           <View className="flex-1">
             <Text variant="secondary">{t('code.sentTo')}</Text>
             <Text variant="rowTitle">{email}</Text>

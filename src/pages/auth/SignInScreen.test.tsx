@@ -123,6 +123,16 @@ test('no provider is offered when the server has none', async () => {
   expect(screen.queryByText(/Continue with/)).toBeNull();
 });
 
+test('the providers are requested again after a failure', async () => {
+  const api = createFakeApi();
+  api.failNext('get', '/auth/providers');
+  await renderApp({ user: null, api });
+
+  await advanceTime(5000);
+
+  expect(api.getRequests('get', '/auth/providers')).toHaveLength(2);
+});
+
 test('Apple is not offered on a phone that lacks it', async () => {
   await renderWithProviders({ socialProviders: ['google'] });
 

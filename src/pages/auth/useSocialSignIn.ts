@@ -10,12 +10,18 @@ import {
 } from '../../services/auth';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
+const RETRY_INTERVAL_MS = 5_000;
+
 /** The providers that both the server and this phone support, and the sign-in with one of them. */
 export function useSocialSignIn() {
   const { t } = useTranslation('auth');
   const { socialSignIn, playHaptic } = useDevice();
   const completeSignIn = useCompleteSignIn();
-  const { data } = useQuery(signInProvidersQuery);
+  const { data } = useQuery({
+    ...signInProvidersQuery,
+    // A failure only hides the providers' buttons, so there is no Retry button to press.
+    refetchInterval: ({ state }) => state.error !== null && RETRY_INTERVAL_MS,
+  });
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(provider: SignInProvider) {
       const result = await socialSignIn.authorize(provider);

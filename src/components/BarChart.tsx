@@ -75,7 +75,10 @@ export function BarChart({ title, summary, bars, highlightedIndex }: BarChartPro
         }}
         pointerEvents="box-only"
       >
-        <View style={{ height: PLOT_HEIGHT + 14, marginLeft: (slotWidth - barWidth) / 2 }}>
+        <View
+          aria-hidden
+          style={{ height: PLOT_HEIGHT + 14, marginLeft: (slotWidth - barWidth) / 2 }}
+        >
           {width > 0 && (
             <GiftedBarChart
               data={data}

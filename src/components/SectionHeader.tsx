@@ -20,7 +20,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
       {action && (
         <PressableScale
           onPress={action.onPress}
-          className="-my-2.5 min-h-11 min-w-11 items-end justify-center"
+          className="-my-2.5 min-h-11 min-w-11 max-w-full items-end justify-center"
         >
           <Text variant="label" color="accentText">
             {action.label}

@@ -12,7 +12,7 @@ interface OptionRowsProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-function createOptionRows<Value>({ options, onSelect, ...props }: OptionRowsProps<Value>) {
+export function createOptionRows<Value>({ options, onSelect, ...props }: OptionRowsProps<Value>) {
   const isChoice = 'value' in props;
   return options.map((option) => {
     const isSelected = isChoice && option.value === props.value;

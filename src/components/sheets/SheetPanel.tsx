@@ -9,6 +9,7 @@ import { useBottomInset } from '../../hooks/useScreenScroll';
 import { layout } from '../../theme/layout';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 export interface SheetPanelProps extends PropsWithChildren {
   /** Called for the close button, the backdrop, a swipe down on the title, and Android's back. */
@@ -34,12 +35,15 @@ function SheetContent({
   rows,
   children,
 }: Pick<SheetPanelProps, 'subtitle' | 'rows' | 'children'>) {
+  const { scrollViewProps, contentProps } = useFocusedFieldScroll();
   const subtitleText = subtitle ? <Text color="textSecondary">{subtitle}</Text> : null;
   if (!rows) {
     return (
-      <ScrollView {...SCROLL_PROPS} contentContainerClassName="gap-3 px-gutter">
-        {subtitleText}
-        {children}
+      <ScrollView {...SCROLL_PROPS} {...scrollViewProps}>
+        <View {...contentProps} className="gap-3 px-gutter">
+          {subtitleText}
+          {children}
+        </View>
       </ScrollView>
     );
   }

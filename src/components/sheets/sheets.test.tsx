@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Keyboard, Modal, TextInput } from 'react-native';
+import { Keyboard, Modal, ScrollView, TextInput } from 'react-native';
 
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { ApiError } from '../../api/ApiError';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
+import { Text } from '../Text';
 import { ConfirmSheet } from './ConfirmSheet';
 import { DateRangeSheet } from './DateRangeSheet';
 import { OptionSheet } from './OptionSheet';
@@ -160,4 +161,18 @@ test('an autoFocus field takes the focus once its sheet has opened', async () =>
 
   expect(screen.getByLabelText('Number').props.autoFocus).toBeUndefined();
   await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+});
+
+test('a sheet scrolls to its focused field when the keyboard shrinks it', async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  await openSheet(Sheet, { title: 'Card', children: <Text>Fields</Text> });
+  const content = screen.getByText('Fields');
+  const resize = (height) => fireEvent(content, 'layout', { nativeEvent: { layout: { height } } });
+  const target = { measureLayout: (_parent, report) => report(0, 300, 350, 50) };
+
+  resize(400);
+  fireEvent(content, 'focus', { target });
+  resize(200);
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 182, animated: false });
 });

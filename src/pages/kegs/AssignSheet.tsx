@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import type { Keg } from '../../services/kegs';
 import { createStationsQuery, useUpdateTap } from '../../services/stations';
-import { TapOptions } from './TapOptions';
+import { useTapRows } from './useTapRows';
 
 const schema = object({ tapId: string().required() });
 
@@ -34,7 +34,13 @@ export function AssignSheet({ keg, visible, onClose }: AssignSheetProps) {
     successMessage: ({ number }) => t('assign.done', { number }),
     onSuccess: onClose,
   });
-  const hasOtherTaps = query.data?.some(({ taps }) => taps.some(({ id }) => id !== keg.tapId));
+  const rows = useTapRows({
+    stations: query.data ?? [],
+    excludedTapId: keg.tapId,
+    value: form.values.tapId,
+    onSelect: (tapId) => void form.setFieldValue('tapId', tapId),
+  });
+  const hasOtherTaps = rows.length > 0;
 
   function openStationForm() {
     onClose();
@@ -47,6 +53,7 @@ export function AssignSheet({ keg, visible, onClose }: AssignSheetProps) {
       onClose={onClose}
       onHidden={form.reset}
       title={t('assign.title')}
+      rows={rows}
       footer={
         hasOtherTaps && (
           <SubmitButton form={form} label={t('assign.confirm')} disabled={!form.dirty} />
@@ -54,15 +61,8 @@ export function AssignSheet({ keg, visible, onClose }: AssignSheetProps) {
       }
     >
       <QueryBoundary query={query}>
-        {(stations) =>
-          hasOtherTaps ? (
-            <TapOptions
-              stations={stations}
-              excludedTapId={keg.tapId}
-              value={form.values.tapId}
-              onSelect={(tapId) => void form.setFieldValue('tapId', tapId)}
-            />
-          ) : (
+        {() =>
+          !hasOtherTaps && (
             <EmptyState icon={Cpu} title={t('assign.noTaps')} message={t('assign.noTapsMessage')}>
               <Button label={t('stations:add')} write onPress={openStationForm} />
             </EmptyState>

@@ -13,7 +13,7 @@ function renderEntries(entries: Partial<AuditEntry>[]) {
 
 test.each([
   ['en', 'Ioana Marin changed the product Someș Pils', 'Price per 100 ml: 3.50 RON → 3.80 RON'],
-  ['ro', 'Ioana Marin a modificat produsul Someș Pils', 'Preț la 100 ml: 3,50 RON → 3,80 RON'],
+  ['ro', 'Ioana Marin a modificat produsul Someș Pils', 'Preț pe 100 ml: 3,50 RON → 3,80 RON'],
 ] as const)('a price change reads as a sentence in %s', async (language, sentence, change) => {
   await renderApp({ user: 'manager', route: 'AuditLog', language });
 

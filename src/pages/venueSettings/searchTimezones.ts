@@ -1,13 +1,5 @@
 import type { TimezoneOption } from '../../services/venues';
-
-function createSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\s_]+/g, ' ')
-    .trim()
-    .toLowerCase();
-}
+import { createSearchKey } from '../../domain/searchKey';
 
 /** Matches the city, the country and the IANA name, ignoring case and diacritics. */
 export function searchTimezones(timezones: TimezoneOption[], searchText: string) {

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { useKegLevelText } from '../../components/keg/KegRow';
 import { TapNumber } from '../../components/keg/TapNumber';
-import { RowGroup } from '../../components/list/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { OptionRows } from '../../components/sheets/OptionSheet';
+import { createOptionRows } from '../../components/sheets/OptionSheet';
 import type { Station, Tap } from '../../services/stations';
 
-interface TapOptionsProps {
+interface TapChoice {
   stations: Station[];
   excludedTapId: string | null;
   onSelect: (tapId: string) => void;
@@ -17,8 +16,8 @@ interface TapOptionsProps {
 
 const isFree = (tap: Tap) => !tap.keg || tap.keg.status === 'empty';
 
-/** The venue's taps as a single choice, the free ones first. */
-export function TapOptions({ stations, excludedTapId, ...choice }: TapOptionsProps) {
+/** A sheet's rows for choosing one of the venue's taps, the free ones first. */
+export function useTapRows({ stations, excludedTapId, ...choice }: TapChoice) {
   const { t } = useTranslation('kegs');
   const getLevelText = useKegLevelText();
   const options = stations.flatMap((station) =>
@@ -43,12 +42,10 @@ export function TapOptions({ stations, excludedTapId, ...choice }: TapOptionsPro
 
   return sections
     .filter((section) => section.options.length > 0)
-    .map(({ title, detail, options: sectionOptions }) => (
-      <View key={title}>
+    .flatMap(({ title, detail, options: sectionOptions }) => [
+      <View key={title} className="px-3.5">
         <SectionHeader title={title} detail={detail} />
-        <RowGroup onSurface>
-          <OptionRows options={sectionOptions} {...choice} />
-        </RowGroup>
-      </View>
-    ));
+      </View>,
+      ...createOptionRows({ options: sectionOptions, ...choice }),
+    ]);
 }

@@ -1,7 +1,11 @@
+import asyncio
+
 import pytest
 
 from halba.models.card import CardKind, CardStatus
 from halba.models.ledger import CardTransaction, TransactionType
+from halba.models.pour import Pour
+from halba.reports.ledger_check import find_discrepancies
 from tests.cards.helpers import (
     get_balance,
     list_transactions,
@@ -61,6 +65,60 @@ async def test_replacement_shows_nothing_of_its_earlier_guest(bar, blank_card):
 
     transactions = await list_transactions(bar.customer_client, blank_card)
     assert [transaction["type"] for transaction in transactions] == ["transfer"]
+
+
+async def test_replacement_keeps_a_guests_drink_allowance(bar, factory, guest_card, blank_card):
+    await factory.update(bar.venue, drink_limit=1)
+    await bar.pour(304, guest_card)
+    await bar.operator_client.post(
+        f"/cards/{guest_card.id}/drink-limit-extensions", json={"drinkCount": 2}
+    )
+
+    await replace(bar.operator_client, guest_card, blank_card)
+
+    allowance = (await bar.operator_client.get(f"/cards/{blank_card.id}")).json()["drinkAllowance"]
+    assert (allowance["usedDrinkCount"], allowance["limitDrinkCount"]) == (1, 3)
+
+
+async def test_replacement_needs_a_new_age_check_of_a_guest(bar, guest_card, blank_card):
+    await replace(bar.operator_client, guest_card, blank_card)
+
+    assert (await bar.authorise(blank_card)).json()["code"] == "age_verification_required"
+
+
+async def test_replacement_continues_the_session(bar, blank_card):
+    await bar.pour(100)
+
+    await replace(bar.operator_client, bar.card, blank_card)
+    await bar.pour(200, blank_card)
+
+    card = (await bar.operator_client.get(f"/cards/{blank_card.id}")).json()
+    assert card["openSession"]["totalMl"] == 300
+
+
+async def test_void_after_a_replacement_credits_the_new_card(bar, factory, blank_card):
+    await bar.pour(300)
+    [pour] = await factory.fetch_all(Pour)
+    await replace(bar.operator_client, bar.card, blank_card)
+
+    await bar.manager_client.post(f"/pours/{pour.id}/void", json={"reason": "All foam"})
+
+    assert await get_balance(factory, blank_card) == 5000
+    async with factory.open_session() as db:
+        assert await find_discrepancies(db) == []
+
+
+async def test_voids_during_a_replacement_never_credit_the_old_card(bar, factory, blank_card):
+    for _ in range(8):
+        await bar.pour(10)
+    voids = [
+        bar.manager_client.post(f"/pours/{pour.id}/void", json={"reason": "All foam"})
+        for pour in await factory.fetch_all(Pour)
+    ]
+
+    await asyncio.gather(replace(bar.operator_client, bar.card, blank_card), *voids)
+
+    assert await get_balance(factory, bar.card) == 0
 
 
 async def test_card_with_a_reservation_cannot_be_replaced(bar, blank_card):

@@ -9,7 +9,7 @@ from halba.cards import messages
 from halba.cards.access import check_is_active, check_is_physical, lock_card, lock_card_pair
 from halba.cards.audit import record_staff_action
 from halba.cards.balance import check_can_credit, fetch_reserved_minor, get_paid_minor
-from halba.cards.ownership import has_verified_guest, release_card
+from halba.cards.ownership import has_verified_guest, move_holder_records, release_card
 from halba.cards.postings import post_adjustment, post_refund, post_transfer
 from halba.cards.schemas import CardReplaceRequest, CardReturnRequest
 from halba.core.errors import DomainError, ErrorCode, FieldError
@@ -21,7 +21,7 @@ from halba.venues.access import Staff
 async def replace_card(
     db: AsyncSession, staff: Staff, card_id: UUID, body: CardReplaceRequest
 ) -> None:
-    """Block the card, and move its balance and owner to an unused one."""
+    """Block the card, and move its balance, owner and records to an unused one."""
     old_card, new_card = await lock_card_pair(db, staff, card_id, body.target_card_id)
     check_is_physical(old_card)
     check_is_physical(new_card)
@@ -34,6 +34,7 @@ async def replace_card(
     new_card.owner_id = old_card.owner_id
     check_can_credit(staff, new_card)
     await post_transfer(db, staff, old_card, new_card, old_card.balance_minor)
+    await move_holder_records(db, old_card, new_card)
 
     number_change = Change("number_last4", old_card.number_last4, new_card.number_last4)
     record_staff_action(db, staff, AuditAction.CARD_REPLACED, old_card, number_change)

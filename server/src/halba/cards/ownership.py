@@ -9,6 +9,7 @@ from halba.age_verifications.status import build_is_holder_verified
 from halba.age_verifications.walk_in import end_guest_verification
 from halba.cards.reservations import build_is_reserved
 from halba.core.clock import get_current_time
+from halba.models.age_verification import AgeVerification
 from halba.models.card import Card, FormerCardOwner
 from halba.models.drink_limit import DrinkLimitExtension
 from halba.models.pour import Pour, PourAuthorisation
@@ -37,6 +38,20 @@ async def assign_owner(db: AsyncSession, card: Card, owner_id: UUID) -> None:
         await db.execute(
             update(model).where(_build_is_of_guest(model, card)).values(holder_id=owner_id)
         )
+
+
+async def move_holder_records(db: AsyncSession, source: Card, target: Card) -> None:
+    """Attach the records of `source`'s holder to `target`, for drink limits, voids and erasure.
+
+    A walk-in guest's verification ends, because a lost card does not prove who held it. Ledger
+    rows stay on `source`, and so do authorisations, whose reports lock the card that they name.
+    """
+    await end_guest_verification(db, source)
+    values = {"card_id": target.id, "card_generation": target.generation}
+    session_ids = select(PourSession.id).where(_build_is_of_holder(PourSession, source))
+    await db.execute(update(Pour).where(Pour.session_id.in_(session_ids)).values(values))
+    for model in (PourSession, DrinkLimitExtension, AgeVerification):
+        await db.execute(update(model).where(_build_is_of_holder(model, source)).values(values))
 
 
 async def release_card(db: AsyncSession, card: Card) -> None:
@@ -70,12 +85,18 @@ async def has_verified_guest(db: AsyncSession, card: Card) -> bool:
     return bool(await db.scalar(select(is_verified).select_from(Card).where(Card.id == card.id)))
 
 
-def _build_is_of_guest(
-    model: type[PourSession | Pour | PourAuthorisation | DrinkLimitExtension], card: Card
+def _build_is_of_holder(
+    model: type[PourSession | Pour | PourAuthorisation | DrinkLimitExtension | AgeVerification],
+    card: Card,
 ) -> ColumnElement[bool]:
     return and_(
         model.venue_id == card.venue_id,
         model.card_id == card.id,
         model.card_generation == card.generation,
-        model.holder_id.is_(None),
     )
+
+
+def _build_is_of_guest(
+    model: type[PourSession | Pour | PourAuthorisation | DrinkLimitExtension], card: Card
+) -> ColumnElement[bool]:
+    return and_(_build_is_of_holder(model, card), model.holder_id.is_(None))

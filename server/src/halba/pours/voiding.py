@@ -83,5 +83,8 @@ def _check_voidable(pour: Pour, card: Card) -> None:
         raise DomainError(ErrorCode.INVALID_STATE, ALREADY_VOIDED)
     if pour.service_purpose is not None:
         raise DomainError(ErrorCode.INVALID_STATE, SERVICE_POUR)
+    # The pour moved to a replacement card while the request waited for `card`'s lock.
+    if pour.card_id != card.id:
+        raise DomainError(ErrorCode.INVALID_STATE)
     if pour.card_generation != card.generation:
         raise DomainError(ErrorCode.INVALID_STATE, HOLDER_CHANGED)

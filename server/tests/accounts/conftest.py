@@ -2,6 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.age_verifications.actions import approve_from_card, revoke
+from tests.cards.helpers import link
+
 
 @pytest.fixture
 def adjust_card(bar):
@@ -14,3 +17,15 @@ def adjust_card(bar):
         response.raise_for_status()
 
     return post_adjustment
+
+
+@pytest.fixture
+async def linked_guest_card(bar, factory):
+    """The customer's card, on which staff revoked their age check while they were a walk-in."""
+    card = await factory.create_card(bar.venue)
+    verification = (await approve_from_card(bar, card, birthYear=1987)).json()
+    await revoke(
+        bar.operator_client, f"/age-verifications/{verification['id']}", "Ana's torn ID"
+    )
+    (await link(bar.customer_client, card)).raise_for_status()
+    return card

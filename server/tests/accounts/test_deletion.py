@@ -14,6 +14,7 @@ from halba.models.ledger import CardTransaction
 from halba.models.membership import Invitation, Membership, Role
 from halba.models.pour import Pour
 from halba.reports.ledger_check import find_discrepancies
+from tests.age_verifications.actions import approve_from_card
 
 
 @pytest.fixture
@@ -136,6 +137,23 @@ async def test_erasure_clears_reasons_on_a_card_that_was_unlinked_earlier(
 
     assert await find_tables("Ana Pop") == []
     assert await find_tables("Next guest") == ["card_transactions"]
+
+
+@pytest.mark.usefixtures("linked_guest_card")
+async def test_erasure_deletes_the_walk_in_verification_of_a_linked_card(bar, erase, find_tables):
+    await erase(bar.customer_client)
+
+    assert await find_tables("Ana's torn ID") == []
+
+
+@pytest.mark.usefixtures("linked_guest_card")
+async def test_erasure_keeps_the_verification_of_a_cards_next_guest(bar, factory, erase):
+    await bar.operator_client.post(f"/cards/{bar.card.id}/unlink")
+    await approve_from_card(bar, bar.card, birthYear=1975)
+
+    await erase(bar.customer_client)
+
+    assert [row.birth_year for row in await factory.fetch_all(AgeVerification)] == [1975]
 
 
 async def test_erasure_of_staff_keeps_their_entries_without_the_author(

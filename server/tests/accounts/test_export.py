@@ -1,3 +1,6 @@
+import pytest
+
+
 async def fetch_export(client):
     return (await client.get("/me/export")).raise_for_status().json()
 
@@ -50,3 +53,10 @@ async def test_records_of_an_unlinked_card_stay_with_its_former_owner(bar, facto
 
     assert (len(former_export["transactions"]), len(former_export["pours"])) == (2, 1)
     assert new_export["transactions"] == new_export["pours"] == []
+
+
+@pytest.mark.usefixtures("linked_guest_card")
+async def test_export_holds_the_walk_in_verification_of_a_linked_card(bar):
+    export = await fetch_export(bar.customer_client)
+
+    assert {check["birthYear"] for check in export["ageVerifications"]} == {1990, 1987}

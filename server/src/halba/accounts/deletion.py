@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from halba.accounts.card_records import build_is_transaction_of
+from halba.accounts.card_records import build_is_transaction_of, build_is_verification_of
 from halba.accounts.schemas import AccountDeletion
 from halba.accounts.users import DELETION_GRACE_PERIOD
 from halba.age_verifications.documents import delete_document
@@ -73,7 +73,7 @@ async def _block_cards(db: AsyncSession, user: User) -> None:
 
 async def _delete_age_verifications(db: AsyncSession, settings: Settings, user: User) -> None:
     verifications = await db.scalars(
-        select(AgeVerification).where(AgeVerification.user_id == user.id).with_for_update()
+        select(AgeVerification).where(build_is_verification_of(user)).with_for_update()
     )
     for verification in verifications:
         await delete_document(settings, verification)

@@ -6,7 +6,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from halba.accounts.card_records import build_is_transaction_of
+from halba.accounts.card_records import build_is_transaction_of, build_is_verification_of
 from halba.accounts.schemas import AccountExport, ExportRecords
 from halba.accounts.service import get_profile
 from halba.core.clock import get_current_time
@@ -108,7 +108,7 @@ def _select_customer_records(user: User) -> dict[str, Statement]:
             AgeVerification.expires_at,
             AgeVerification.revoked_at,
             AgeVerification.revoked_reason,
-        ).where(AgeVerification.user_id == user.id),
+        ).where(build_is_verification_of(user)),
         "drink_limit_extensions": _select_with_venue(
             DrinkLimitExtension, DrinkLimitExtension.drink_count, DrinkLimitExtension.at
         ).where(DrinkLimitExtension.holder_id == user.id),

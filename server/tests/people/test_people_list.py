@@ -1,6 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
+from halba.accounts.users import get_or_create_user
 from halba.core.clock import get_current_time
+from halba.core.localization import Language
 
 
 async def get_page(bar, **params):
@@ -43,6 +47,15 @@ async def test_user_has_only_this_venues_cards_and_verification(bar, factory):
 
 async def test_erased_user_is_not_listed(bar, factory):
     await factory.update(bar.customer, email=None, erased_at=get_current_time())
+
+    assert await list_names(bar, kind="users") == []
+
+
+async def test_account_that_lost_its_address_before_erasure_is_not_listed(bar, factory, clock):
+    await bar.customer_client.post("/me/deletion")
+    clock.shift(timedelta(days=14))
+    async with factory.open_session.begin() as db:
+        await get_or_create_user(db, bar.customer.email, Language.ENGLISH)
 
     assert await list_names(bar, kind="users") == []
 

@@ -36,7 +36,8 @@ async def list_people(
             select(AgeVerification.user_id, AgeVerification.venue_id),
         ).subquery()
         has_record = exists().where(records.c.venue_id == venue_id, records.c.user_id == User.id)
-        statement = statement.where(has_record, User.erased_at.is_(None))
+        # A deleted account can lose its address to a new one before it is erased.
+        statement = statement.where(has_record, User.email.is_not(None))
         sort_keys = [User.id]
     if query:
         statement = statement.where(build_matches_user(query))

@@ -24,8 +24,6 @@ async def linked_guest_card(bar, factory):
     """The customer's card, on which staff revoked their age check while they were a walk-in."""
     card = await factory.create_card(bar.venue)
     verification = (await approve_from_card(bar, card, birthYear=1987)).json()
-    await revoke(
-        bar.operator_client, f"/age-verifications/{verification['id']}", "Ana's torn ID"
-    )
+    await revoke(bar.operator_client, f"/age-verifications/{verification['id']}", "Ana's torn ID")
     (await link(bar.customer_client, card)).raise_for_status()
     return card

@@ -11,6 +11,7 @@ from tests.age_verifications.actions import (
     list_own_statuses,
     list_venue_items,
 )
+from tests.support.bar import create_bar
 
 
 @pytest.fixture
@@ -130,3 +131,35 @@ async def test_guest_verification_does_not_pass_to_the_linked_customer(
     )
 
     assert (await bar.authorise(guest_card)).json()["code"] == "age_verification_required"
+
+
+@pytest.mark.parametrize(
+    ("birth_year", "expected_code"),
+    [(2008, "age_verification_required"), (2006, "age_verification_required"), (2005, None)],
+)
+async def test_raised_minimum_age_ends_verifications_that_do_not_prove_it(
+    bar, factory, applicant, birth_year, expected_code
+):
+    card = await factory.create_card(bar.venue, applicant, 5000)
+    await approve_from_card(bar, card, birthYear=birth_year)
+
+    await bar.manager_client.patch(f"/venues/{bar.venue.id}", json={"minAge": 21})
+
+    assert (await bar.authorise(card)).json().get("code") == expected_code
+
+
+async def test_unchanged_minimum_age_keeps_a_confirmed_birthday(bar, guest_card):
+    await approve_from_card(bar, guest_card, birthYear=2009, birthdayConfirmed=True)
+
+    await bar.manager_client.patch(f"/venues/{bar.venue.id}", json={"minAge": 18})
+
+    assert (await bar.authorise(guest_card)).status_code == 200
+
+
+async def test_raised_minimum_age_leaves_other_venues_alone(bar, factory, guest_card):
+    other_bar = await create_bar(factory)
+    await approve_from_card(bar, guest_card, birthYear=2008)
+
+    await other_bar.manager_client.patch(f"/venues/{other_bar.venue.id}", json={"minAge": 21})
+
+    assert (await bar.authorise(guest_card)).status_code == 200

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from halba.age_verifications.early_expiry import end_guest_verification
 from halba.age_verifications.status import build_is_holder_verified
-from halba.age_verifications.walk_in import end_guest_verification
 from halba.cards.reservations import build_is_reserved
 from halba.core.clock import get_current_time
 from halba.models.age_verification import AgeVerification

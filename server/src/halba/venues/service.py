@@ -1,6 +1,7 @@
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from halba.age_verifications.early_expiry import end_underage_verifications
 from halba.audit.recording import apply_changes, record_audit_entry
 from halba.core.errors import ErrorCode, FieldError
 from halba.core.localization import Message
@@ -33,8 +34,11 @@ async def update_settings(
     await db.refresh(venue, with_for_update={"key_share": not changes_currency})
     if changes_currency and await _has_transaction(db, venue):
         raise FieldError("currency", CURRENCY_LOCKED, ErrorCode.INVALID_STATE)
+    previous_min_age = venue.min_age
     if changes := apply_changes(venue, values):
         record_audit_entry(db, staff, AuditAction.VENUE_CHANGED, changes=changes)
+    if venue.min_age > previous_min_age:
+        await end_underage_verifications(db, venue)
     return await get_settings(db, venue)
 
 

@@ -163,3 +163,12 @@ async def test_raised_minimum_age_leaves_other_venues_alone(bar, factory, guest_
     await other_bar.manager_client.patch(f"/venues/{other_bar.venue.id}", json={"minAge": 21})
 
     assert (await bar.authorise(guest_card)).status_code == 200
+
+
+async def test_verifier_without_a_name_is_shown_by_email(bar, factory, guest_card):
+    await factory.update(bar.operator, display_name="")
+    await approve_from_card(bar, guest_card)
+
+    items = await list_venue_items(bar)
+
+    assert items[0]["verifiedByName"] == bar.operator.email

@@ -107,3 +107,12 @@ async def test_reads_never_contain_the_number(bar):
     ]
 
     assert not any(bar.card.number in response.text for response in responses)
+
+
+async def test_operator_without_a_name_is_shown_by_email(bar, factory):
+    await factory.update(bar.operator, display_name="")
+    await load(bar.operator_client, bar.card, 100)
+
+    transactions = await list_transactions(bar.manager_client, bar.card)
+
+    assert transactions[0]["byUserName"] == bar.operator.email

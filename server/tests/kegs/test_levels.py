@@ -139,3 +139,12 @@ async def test_keg_in_use_has_no_yield_and_nothing_unaccounted(bar):
     usage = (await bar.manager_client.get(f"/kegs/{bar.keg.id}")).json()["usage"]
 
     assert (usage["yieldPercent"], usage["unaccountedMl"]) == (None, 0)
+
+
+async def test_author_of_a_correction_without_a_name_is_shown_by_email(bar, factory):
+    await factory.update(bar.manager, display_name="")
+    await correct_level(bar, 42_000)
+
+    [item] = (await bar.manager_client.get(f"/kegs/{bar.keg.id}/corrections")).json()["items"]
+
+    assert item["byUserName"] == bar.manager.email

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from halba.accounts.search import build_matches_user
 from halba.age_verifications.current import build_verification_response
@@ -19,12 +18,10 @@ from halba.models.card import Card
 from halba.models.user import User
 from halba.models.venue import Venue
 from halba.venues.access import Staff
+from halba.venues.person_names import build_person_name
 from halba.venues.summary import VenueSummary
 
 SORT_KEYS: list[SortKey] = [AgeVerification.created_at, AgeVerification.id]
-
-_verifier = aliased(User)
-_revoker = aliased(User)
 
 
 async def list_own_verifications(
@@ -67,20 +64,20 @@ async def get_venue_verification(
     return _build_staff_response(*result.one())
 
 
-def _select_for_staff(staff: Staff) -> Select[AgeVerification, str, str | None, str, str, str]:
+def _select_for_staff(
+    staff: Staff,
+) -> Select[AgeVerification, str, str | None, str, str | None, str | None]:
     return (
         select(
             AgeVerification,
             User.display_name,
             User.email,
             Card.number_last4,
-            _verifier.display_name,
-            _revoker.display_name,
+            build_person_name(AgeVerification.verified_by, staff.venue.id),
+            build_person_name(AgeVerification.revoked_by, staff.venue.id),
         )
         .outerjoin(User, User.id == AgeVerification.user_id)
         .outerjoin(Card, Card.id == AgeVerification.card_id)
-        .outerjoin(_verifier, _verifier.id == AgeVerification.verified_by)
-        .outerjoin(_revoker, _revoker.id == AgeVerification.revoked_by)
         .where(AgeVerification.venue_id == staff.venue.id)
     )
 

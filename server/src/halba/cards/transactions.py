@@ -14,11 +14,11 @@ from halba.models.pour import Pour
 from halba.models.product import Product
 from halba.models.station import Tap
 from halba.models.user import User
+from halba.venues.person_names import build_person_name
 
 TRANSACTION_ROWS = (
-    select(CardTransaction, User.display_name, Card.number_last4, Pour, Product, Tap.number)
+    select(CardTransaction, Card.number_last4, Pour, Product, Tap.number)
     .select_from(CardTransaction)
-    .outerjoin(User, User.id == CardTransaction.by_user_id)
     .outerjoin(Card, Card.id == CardTransaction.counterpart_card_id)
     .outerjoin(Pour, Pour.id == CardTransaction.pour_id)
     .outerjoin(Product, Product.id == Pour.product_id)
@@ -30,9 +30,10 @@ async def list_transactions(
     db: AsyncSession, user: User, card_id: UUID, page: PageRequest
 ) -> Page[TransactionResponse]:
     card, staff = await get_visible_card(db, user, card_id)
+    by_user_name = build_person_name(CardTransaction.by_user_id, card.venue_id)
     transactions = await fetch_page(
         db,
-        TRANSACTION_ROWS.where(
+        TRANSACTION_ROWS.add_columns(by_user_name).where(
             CardTransaction.card_id == card.id, CardTransaction.card_generation == card.generation
         ),
         page,
@@ -47,11 +48,11 @@ async def list_transactions(
 
 def _build_transaction(
     transaction: CardTransaction,
-    by_user_name: str | None,
     counterpart_last4: str | None,
     pour: Pour | None,
     product: Product | None,
     tap_number: int | None,
+    by_user_name: str | None,
 ) -> TransactionResponse:
     transaction_pour = pour and TransactionPour.from_record(
         pour, product=product, tap_number=tap_number, is_voided=pour.voided_at is not None

@@ -18,9 +18,9 @@ from halba.kegs.usage import fetch_keg_usage
 from halba.models.keg import Keg, KegCorrection, KegStatus
 from halba.models.product import Product
 from halba.models.station import Station, Tap
-from halba.models.user import User
 from halba.products.schemas import ProductSummary
 from halba.venues.access import Staff
+from halba.venues.person_names import build_person_name
 
 _GROUP_CONDITIONS: dict[KegGroup, ColumnElement[bool]] = {
     KegGroup.ON_TAP: Keg.tap_id.is_not(None),
@@ -87,13 +87,13 @@ async def get_keg_detail(db: AsyncSession, keg_id: UUID) -> KegDetailResponse:
 
 
 async def list_corrections(
-    db: AsyncSession, keg_id: UUID, page: PageRequest
+    db: AsyncSession, staff: Staff, keg_id: UUID, page: PageRequest
 ) -> Page[KegCorrectionResponse]:
     return await fetch_page(
         db,
-        select(KegCorrection, User.display_name)
-        .outerjoin(User)
-        .where(KegCorrection.keg_id == keg_id),
+        select(KegCorrection, build_person_name(KegCorrection.by_user_id, staff.venue.id)).where(
+            KegCorrection.keg_id == keg_id
+        ),
         page,
         sort_keys=[KegCorrection.at, KegCorrection.id],
         build_item=_build_correction_response,
@@ -103,4 +103,4 @@ async def list_corrections(
 def _build_correction_response(
     correction: KegCorrection, user_name: str | None
 ) -> KegCorrectionResponse:
-    return KegCorrectionResponse.from_record(correction, by_user_name=user_name or None)
+    return KegCorrectionResponse.from_record(correction, by_user_name=user_name)

@@ -61,9 +61,9 @@ async def mark_keg_empty(db: Database, manager: KegManager, keg_id: UUID) -> Keg
 
 @router.get("/kegs/{keg_id}/corrections")
 async def list_keg_corrections(
-    db: Database, _manager: KegManager, keg_id: UUID, page: Paging
+    db: Database, manager: KegManager, keg_id: UUID, page: Paging
 ) -> Page[KegCorrectionResponse]:
-    return await listing.list_corrections(db, keg_id, page)
+    return await listing.list_corrections(db, manager, keg_id, page)
 
 
 @router.post("/kegs/{keg_id}/corrections")

@@ -163,6 +163,13 @@ async def test_extension_is_audited(bar, factory):
     assert entry.changes == [{"field": "drinkLimit", "oldValue": 1, "newValue": 3}]
 
 
+async def test_audit_entry_of_an_extension_names_the_cards_owner(bar, factory):
+    await extend_limit(bar, bar.card)
+
+    [entry] = await factory.fetch_all(AuditEntry)
+    assert entry.subject_user_id == bar.customer.id
+
+
 async def test_staff_cannot_extend_their_own_limit(bar, factory):
     own_card = await factory.create_card(bar.venue, bar.operator)
 

@@ -60,6 +60,15 @@ async def test_void_is_audited_without_its_reason(bar, factory):
     assert entry.changes == [{"field": "costMinor", "oldValue": 3600, "newValue": 0}]
 
 
+async def test_audit_entry_of_a_void_names_the_cards_owner(bar, factory):
+    await bar.pour(300)
+
+    await void_only_pour(factory, bar.manager_client)
+
+    [entry] = await factory.fetch_all(AuditEntry)
+    assert entry.subject_user_id == bar.customer.id
+
+
 async def test_concurrent_voids_credit_once(bar, factory):
     await bar.pour(300)
 

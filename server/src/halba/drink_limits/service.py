@@ -2,7 +2,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from halba.audit.recording import Change, record_audit_entry
+from halba.audit.recording import Change
+from halba.cards.audit import record_staff_action
 from halba.core.business_day import get_business_date
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
@@ -43,11 +44,6 @@ async def extend_drink_limit(
     if allowance is None:
         raise DomainError(ErrorCode.INVALID_STATE, NO_DRINK_LIMIT)
     new_limit = allowance.limit_drink_count
-    record_audit_entry(
-        db,
-        staff,
-        AuditAction.DRINK_LIMIT_EXTENDED,
-        subject_label=card.number_last4,
-        changes=[Change("drink_limit", new_limit - drink_count, new_limit)],
-    )
+    change = Change("drink_limit", new_limit - drink_count, new_limit)
+    record_staff_action(db, staff, AuditAction.DRINK_LIMIT_EXTENDED, card, change)
     return allowance

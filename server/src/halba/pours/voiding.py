@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from halba.audit.recording import Change, record_audit_entry
+from halba.audit.recording import Change
+from halba.cards.audit import record_staff_action
 from halba.cards.ledger import LedgerEntry, post_entry
 from halba.core.business_day import get_business_date
 from halba.core.clock import get_current_time
@@ -68,13 +69,8 @@ async def void_pour(
             total_minor=PourSession.total_minor - pour.cost_minor,
         )
     )
-    record_audit_entry(
-        db,
-        manager,
-        AuditAction.POUR_VOIDED,
-        subject_label=card.number_last4,
-        changes=[Change("cost_minor", pour.cost_minor, 0)],
-    )
+    change = Change("cost_minor", pour.cost_minor, 0)
+    record_staff_action(db, manager, AuditAction.POUR_VOIDED, card, change)
     return await get_venue_pour(db, pour.id)
 
 

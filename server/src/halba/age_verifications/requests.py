@@ -12,12 +12,13 @@ from halba.age_verifications.current import build_is_of_guest, build_is_of_user
 from halba.age_verifications.documents import store_document
 from halba.age_verifications.images import sanitize_image
 from halba.age_verifications.status import build_expiry_update
+from halba.cards.access import check_is_active
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.localization import Message
 from halba.core.settings import Settings
 from halba.models.age_verification import AgeVerification, VerificationStatus
-from halba.models.card import Card, CardKind, CardStatus
+from halba.models.card import Card, CardKind
 from halba.models.user import User
 from halba.models.venue import Venue
 from halba.rate_limits.service import RateLimit, count_attempt
@@ -52,8 +53,7 @@ async def start_card_verification(db: AsyncSession, staff: Staff, card_id: UUID)
     card = await get_venue_record(db, staff, Card, card_id, lock=True)
     if card.kind == CardKind.SERVICE:
         raise DomainError(ErrorCode.INVALID_STATE, SERVICE_CARD)
-    if card.status == CardStatus.BLOCKED:
-        raise DomainError(ErrorCode.CARD_BLOCKED)
+    check_is_active(card)
     if card.owner_id is not None:
         return await _get_or_create_user_request(db, card.venue_id, card.owner_id)
     return await _get_or_create_request(

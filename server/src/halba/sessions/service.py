@@ -3,11 +3,12 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from halba.cards.access import check_is_active
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.pagination import Page, PageRequest, fetch_page
 from halba.drink_limits.allowance import fetch_allowances
-from halba.models.card import Card, CardStatus
+from halba.models.card import Card
 from halba.models.pour import Pour
 from halba.models.pour_session import PourSession
 from halba.models.user import User
@@ -52,8 +53,7 @@ async def list_session_pours(
 
 async def open_session(db: AsyncSession, staff: Staff, card_id: UUID) -> SessionResponse:
     card = await get_venue_record(db, staff, Card, card_id, lock=True)
-    if card.status == CardStatus.BLOCKED:
-        raise DomainError(ErrorCode.CARD_BLOCKED)
+    check_is_active(card)
     is_open = exists().where(PourSession.card_id == card.id, build_is_open(get_current_time()))
     if await db.scalar(select(is_open)):
         raise DomainError(ErrorCode.SESSION_ALREADY_OPEN)

@@ -20,9 +20,8 @@ from halba.core.settings import Settings
 from halba.models.age_verification import AgeVerification, VerificationStatus
 from halba.models.card import Card, CardKind
 from halba.models.user import User
-from halba.models.venue import Venue
 from halba.rate_limits.service import RateLimit, count_attempt
-from halba.venues.access import Staff, get_venue_record
+from halba.venues.access import Staff, get_open_venue, get_venue_record
 
 REQUEST_LIMIT = RateLimit("age_verification_request", 30, timedelta(hours=1))
 UPLOAD_LIMIT = RateLimit("age_document_upload", 30, timedelta(hours=1))
@@ -41,11 +40,9 @@ SERVICE_CARD = Message(
 
 
 async def request_verification(db: AsyncSession, user: User, venue_id: UUID) -> AgeVerification:
-    venue = await db.get(Venue, venue_id)
-    if venue is None or venue.closed_at is not None:
-        raise DomainError(ErrorCode.NOT_FOUND)
+    venue = await get_open_venue(db, venue_id)
     await count_attempt(db, REQUEST_LIMIT, str(user.id))
-    return await _get_or_create_user_request(db, venue_id, user.id)
+    return await _get_or_create_user_request(db, venue.id, user.id)
 
 
 async def start_card_verification(db: AsyncSession, staff: Staff, card_id: UUID) -> AgeVerification:

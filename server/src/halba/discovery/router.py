@@ -13,6 +13,7 @@ from halba.discovery import menu, service
 from halba.discovery.distance import Position
 from halba.discovery.schemas import MenuItem, VenueDetail, VenueListItem
 from halba.discovery.service import VenueFilter
+from halba.venues.access import get_open_venue
 
 router = APIRouter(tags=["discovery"])
 
@@ -61,4 +62,4 @@ async def get_venue_detail(
 async def list_venue_menu(
     db: Database, _user: CurrentUser, venue_id: UUID, page: Paging
 ) -> Page[MenuItem]:
-    return await menu.list_menu(db, await service.get_open_venue(db, venue_id), page)
+    return await menu.list_menu(db, await get_open_venue(db, venue_id), page)

@@ -61,13 +61,6 @@ async def list_venues(
     return venues
 
 
-async def get_open_venue(db: AsyncSession, venue_id: UUID) -> Venue:
-    venue = await db.get(Venue, venue_id)
-    if venue is None or venue.closed_at is not None:
-        raise DomainError(ErrorCode.NOT_FOUND)
-    return venue
-
-
 async def get_venue_detail(
     db: AsyncSession, user: User, venue_id: UUID, position: Position | None
 ) -> VenueDetail:

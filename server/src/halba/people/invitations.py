@@ -17,9 +17,8 @@ from halba.models.audit import AuditAction
 from halba.models.membership import Invitation, Membership
 from halba.models.user import User
 from halba.people.invitation_mail import send_invitation_mail
-from halba.people.memberships import lock_venue
 from halba.people.schemas import InvitationCreate, InvitationResponse, MembershipResponse
-from halba.venues.access import Staff, get_venue_record
+from halba.venues.access import Staff, get_venue_record, lock_venue
 
 VALIDITY_PERIOD = timedelta(days=7)
 

@@ -13,18 +13,18 @@ from halba.models.membership import Membership, Role
 from halba.models.user import User
 from halba.models.venue import Venue
 from halba.people.schemas import MembershipResponse
-from halba.venues.access import Staff, get_venue_record, require_record_staff, require_staff
+from halba.venues.access import (
+    Staff,
+    get_venue_record,
+    lock_venue,
+    require_record_staff,
+    require_staff,
+)
 
 LAST_MANAGER_OF_VENUE = Message(
     en="You are the only manager of {venue_name}. Make someone else a manager first.",
     ro="Ești singurul manager la {venue_name}. Numește mai întâi alt manager.",
 )
-
-
-async def lock_venue(db: AsyncSession, venue_id: UUID) -> Venue:
-    return await db.get_one(
-        Venue, venue_id, with_for_update={"key_share": True}, populate_existing=True
-    )
 
 
 async def change_role(

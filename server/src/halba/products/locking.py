@@ -1,10 +1,8 @@
 """The lock that orders managers' changes to a venue's products, kegs, stations and taps."""
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from halba.models.venue import Venue
-from halba.venues.access import Staff
+from halba.venues.access import Staff, lock_venue
 
 
 async def lock_inventory(db: AsyncSession, staff: Staff) -> None:
@@ -13,6 +11,4 @@ async def lock_inventory(db: AsyncSession, staff: Staff) -> None:
     Moving a keg involves two taps, two kegs and a product, and one lock for all of them cannot
     deadlock. Pours do not take it, so a change of a keg's level also locks the keg.
     """
-    await db.execute(
-        select(Venue.id).where(Venue.id == staff.venue.id).with_for_update(key_share=True)
-    )
+    await lock_venue(db, staff.venue.id)

@@ -66,3 +66,16 @@ async def get_venue_record(
     if record is None:
         raise DomainError(ErrorCode.NOT_FOUND)
     return record
+
+
+async def get_open_venue(db: AsyncSession, venue_id: UUID) -> Venue:
+    venue = await db.get(Venue, venue_id)
+    if venue is None or venue.closed_at is not None:
+        raise DomainError(ErrorCode.NOT_FOUND)
+    return venue
+
+
+async def lock_venue(db: AsyncSession, venue_id: UUID) -> Venue:
+    return await db.get_one(
+        Venue, venue_id, with_for_update={"key_share": True}, populate_existing=True
+    )

@@ -23,5 +23,5 @@ async def other_bar(factory):
 
 
 @pytest.fixture
-async def stranger_client(factory):
+async def other_customer_client(factory):
     return await factory.sign_in(await factory.create_user(display_name="Mihai Albu"))

@@ -9,39 +9,39 @@ from halba.models.card import Card
 from halba.models.membership import Membership
 
 
-async def post_once(client, card, action, key=None, **body):
+async def post_operation(client, card, action, key=None, **body):
     headers = {"Idempotency-Key": key or str(uuid4())}
     return await client.post(f"/cards/{card.id}/{action}", json=body, headers=headers)
 
 
 async def load(client, card, amount_minor, payment_method="cash", key=None):
-    return await post_once(
+    return await post_operation(
         client, card, "load", key, amountMinor=amount_minor, paymentMethod=payment_method
     )
 
 
 async def adjust(client, card, amount_minor, reason="Foamy pour"):
-    return await post_once(client, card, "adjust", amountMinor=amount_minor, reason=reason)
+    return await post_operation(client, card, "adjust", amountMinor=amount_minor, reason=reason)
 
 
 async def refund(client, card, amount_minor, payment_method="cash"):
-    return await post_once(
+    return await post_operation(
         client, card, "refund", amountMinor=amount_minor, paymentMethod=payment_method
     )
 
 
 async def transfer(client, source, target, amount_minor):
-    return await post_once(
+    return await post_operation(
         client, source, "transfer", targetCardId=str(target.id), amountMinor=amount_minor
     )
 
 
 async def replace(client, old_card, new_card, key=None):
-    return await post_once(client, old_card, "replace", key, targetCardId=str(new_card.id))
+    return await post_operation(client, old_card, "replace", key, targetCardId=str(new_card.id))
 
 
 async def return_card(client, card, refund_minor, key=None):
-    return await post_once(
+    return await post_operation(
         client, card, "return", key, expectedRefundMinor=refund_minor, paymentMethod="cash"
     )
 

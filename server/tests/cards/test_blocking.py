@@ -15,8 +15,8 @@ async def test_card_blocked_by_its_owner_cannot_pour(bar):
     assert (await bar.authorise()).json()["code"] == "card_blocked"
 
 
-async def test_stranger_cannot_block_a_card(bar, stranger_client):
-    assert (await stranger_client.post(f"/cards/{bar.card.id}/block")).status_code == 404
+async def test_other_customer_cannot_block_a_card(bar, other_customer_client):
+    assert (await other_customer_client.post(f"/cards/{bar.card.id}/block")).status_code == 404
 
 
 async def test_owner_cannot_unblock(bar, factory):

@@ -1,6 +1,6 @@
 import asyncio
 
-from tests.cards.helpers import get_balance, load, post_once
+from tests.cards.helpers import get_balance, load, post_operation
 
 
 async def test_repeated_request_moves_money_once(bar):
@@ -38,7 +38,7 @@ async def test_key_with_another_card_conflicts(bar, blank_card):
 async def test_key_with_another_operation_conflicts(bar):
     await load(bar.operator_client, bar.card, 1000, key="first")
 
-    response = await post_once(
+    response = await post_operation(
         bar.operator_client, bar.card, "refund", "first", amountMinor=1000, paymentMethod="cash"
     )
 

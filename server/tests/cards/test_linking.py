@@ -34,12 +34,12 @@ async def unlink(bar, card):
     return await bar.operator_client.post(f"/cards/{card.id}/unlink")
 
 
-async def test_acceptance_check_2_linked_card_is_in_my_cards(bar, factory, stranger_client):
+async def test_acceptance_check_2_linked_card_is_in_my_cards(bar, factory, other_customer_client):
     card = await factory.create_card(bar.venue, balance_minor=2500)
 
-    await link(stranger_client, card)
+    await link(other_customer_client, card)
 
-    [item] = (await stranger_client.get("/me/cards")).json()["items"]
+    [item] = (await other_customer_client.get("/me/cards")).json()["items"]
     assert (item["numberLast4"], item["balanceMinor"]) == (card.number[-4:], 2500)
 
 
@@ -50,8 +50,8 @@ async def test_preview_names_the_venue_without_linking(bar, factory, blank_card)
     assert (await factory.reload(blank_card)).owner_id is None
 
 
-async def test_owned_card_cannot_be_linked(bar, stranger_client):
-    assert (await link(stranger_client, bar.card)).json()["code"] == "card_already_linked"
+async def test_owned_card_cannot_be_linked(bar, other_customer_client):
+    assert (await link(other_customer_client, bar.card)).json()["code"] == "card_already_linked"
 
 
 async def test_blocked_card_cannot_be_linked(bar, factory, blank_card):
@@ -72,17 +72,17 @@ async def test_card_of_a_closed_venue_cannot_be_linked(bar, factory, blank_card)
     assert (await link(bar.customer_client, blank_card)).json()["code"] == "card_not_found"
 
 
-async def test_card_token_cannot_be_linked(bar, stranger_client):
+async def test_card_token_cannot_be_linked(bar, other_customer_client):
     body = build_credential(await create_token(bar.customer_client))
 
-    response = await stranger_client.post("/cards/link", json=body)
+    response = await other_customer_client.post("/cards/link", json=body)
 
     assert response.json()["code"] == "card_not_found"
 
 
-async def test_two_customers_linking_at_once_give_one_owner(bar, stranger_client, blank_card):
+async def test_two_customers_linking_at_once_give_one_owner(bar, other_customer_client, blank_card):
     responses = await asyncio.gather(
-        link(bar.customer_client, blank_card), link(stranger_client, blank_card)
+        link(bar.customer_client, blank_card), link(other_customer_client, blank_card)
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
@@ -124,8 +124,8 @@ async def test_guest_can_link_their_card_the_next_day(bar, guest_card, clock):
     assert (await link(bar.customer_client, guest_card)).status_code == 200
 
 
-async def test_linking_ends_the_guest_verification(bar, guest_card, stranger_client):
-    await link_as_staff(bar, guest_card, await create_token(stranger_client))
+async def test_linking_ends_the_guest_verification(bar, guest_card, other_customer_client):
+    await link_as_staff(bar, guest_card, await create_token(other_customer_client))
 
     response = await bar.authorise(guest_card)
 
@@ -175,13 +175,13 @@ async def test_refused_staff_link_leaves_the_token_usable(bar):
     assert (await scan(bar, token)).status_code == 200
 
 
-async def test_next_owner_sees_no_earlier_records(bar, stranger_client):
+async def test_next_owner_sees_no_earlier_records(bar, other_customer_client):
     await bar.pour(100)
     await unlink(bar, bar.card)
-    await link(stranger_client, bar.card)
+    await link(other_customer_client, bar.card)
     await load(bar.operator_client, bar.card, 700)
 
-    transactions = await list_transactions(stranger_client, bar.card)
+    transactions = await list_transactions(other_customer_client, bar.card)
 
     assert [transaction["amountMinor"] for transaction in transactions] == [700]
 

@@ -8,8 +8,8 @@ async def get_card(client, card):
     return (await client.get(f"/cards/{card.id}")).json()
 
 
-async def test_new_account_has_no_cards(stranger_client):
-    response = await stranger_client.get("/me/cards")
+async def test_new_account_has_no_cards(other_customer_client):
+    response = await other_customer_client.get("/me/cards")
 
     assert response.json() == {"items": [], "nextCursor": None, "totals": []}
 

@@ -22,7 +22,7 @@ def build_is_deletion_final() -> ColumnElement[bool]:
 async def get_or_create_user(db: AsyncSession, email: str, locale: Language) -> User:
     """Return the locked account of the normalised `email`. `locale` applies to a new one.
 
-    An account whose deletion is final loses its address, and a new one takes its place.
+    An account whose deletion is final loses its address, and a new account gets it.
     """
     await db.execute(
         update(User).where(User.email == email, build_is_deletion_final()).values(email=None)

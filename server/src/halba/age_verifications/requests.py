@@ -62,7 +62,7 @@ async def start_card_verification(db: AsyncSession, staff: Staff, card_id: UUID)
     )
 
 
-async def authorize_upload(db: AsyncSession, user: User, verification_id: UUID) -> None:
+async def authorise_upload(db: AsyncSession, user: User, verification_id: UUID) -> None:
     """Check an upload before its body is read."""
     await count_attempt(db, UPLOAD_LIMIT, str(user.id))
     await _lock_own_request(db, user, verification_id)

@@ -133,7 +133,7 @@ async def upload_age_document(
     db: Database, settings: AppSettings, user: CurrentUser, request: Request, verification_id: UUID
 ) -> AgeVerificationResponse:
     """Takes a JPEG, PNG or WebP of up to 10 MB, 16 megapixels and 10,000 pixels a side."""
-    await requests.authorize_upload(db, user, verification_id)
+    await requests.authorise_upload(db, user, verification_id)
     async with request.form(max_files=1, max_fields=1) as form:
         upload = form.get("file")
         if not isinstance(upload, UploadFile):

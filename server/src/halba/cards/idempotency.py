@@ -20,7 +20,7 @@ from halba.venues.access import Staff
 Body = TypeVar("Body", bound=Request)
 
 
-async def apply_once(
+async def apply_idempotent_operation(
     operation: Callable[[AsyncSession, Staff, UUID, Body], Awaitable[None]],
     db: AsyncSession,
     staff: Staff,

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from halba.cards import balance, handover
 from halba.cards.dependencies import CardStaff, IdempotencyKeyHeader
-from halba.cards.idempotency import apply_once
+from halba.cards.idempotency import apply_idempotent_operation
 from halba.cards.schemas import (
     CardAdjustRequest,
     CardLoadRequest,
@@ -25,7 +25,7 @@ router = APIRouter()
 async def load_card(
     db: Database, staff: CardStaff, card_id: UUID, body: CardLoadRequest, key: IdempotencyKeyHeader
 ) -> StaffCard:
-    return await apply_once(balance.load_card, db, staff, card_id, body, key)
+    return await apply_idempotent_operation(balance.load_card, db, staff, card_id, body, key)
 
 
 @router.post("/cards/{card_id}/adjust")
@@ -36,7 +36,7 @@ async def adjust_card(
     body: CardAdjustRequest,
     key: IdempotencyKeyHeader,
 ) -> StaffCard:
-    return await apply_once(balance.adjust_card, db, staff, card_id, body, key)
+    return await apply_idempotent_operation(balance.adjust_card, db, staff, card_id, body, key)
 
 
 @router.post("/cards/{card_id}/refund")
@@ -47,7 +47,7 @@ async def refund_card(
     body: CardRefundRequest,
     key: IdempotencyKeyHeader,
 ) -> StaffCard:
-    return await apply_once(balance.refund_card, db, staff, card_id, body, key)
+    return await apply_idempotent_operation(balance.refund_card, db, staff, card_id, body, key)
 
 
 @router.post("/cards/{card_id}/transfer")
@@ -58,7 +58,7 @@ async def transfer_balance(
     body: CardTransferRequest,
     key: IdempotencyKeyHeader,
 ) -> StaffCard:
-    return await apply_once(balance.transfer_balance, db, staff, card_id, body, key)
+    return await apply_idempotent_operation(balance.transfer_balance, db, staff, card_id, body, key)
 
 
 @router.post("/cards/{card_id}/replace")
@@ -69,7 +69,7 @@ async def replace_card(
     body: CardReplaceRequest,
     key: IdempotencyKeyHeader,
 ) -> StaffCard:
-    return await apply_once(handover.replace_card, db, staff, card_id, body, key)
+    return await apply_idempotent_operation(handover.replace_card, db, staff, card_id, body, key)
 
 
 @router.post("/cards/{card_id}/return")
@@ -80,4 +80,4 @@ async def return_card(
     body: CardReturnRequest,
     key: IdempotencyKeyHeader,
 ) -> StaffCard:
-    return await apply_once(handover.return_card, db, staff, card_id, body, key)
+    return await apply_idempotent_operation(handover.return_card, db, staff, card_id, body, key)

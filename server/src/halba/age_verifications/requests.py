@@ -12,16 +12,16 @@ from halba.age_verifications.current import build_is_of_guest, build_is_of_user
 from halba.age_verifications.documents import store_document
 from halba.age_verifications.images import sanitize_image
 from halba.age_verifications.status import build_expiry_update
+from halba.cards.access import check_is_active
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.localization import Message
 from halba.core.settings import Settings
 from halba.models.age_verification import AgeVerification, VerificationStatus
-from halba.models.card import Card, CardKind, CardStatus
+from halba.models.card import Card, CardKind
 from halba.models.user import User
-from halba.models.venue import Venue
 from halba.rate_limits.service import RateLimit, count_attempt
-from halba.venues.access import Staff, get_venue_record
+from halba.venues.access import Staff, get_open_venue, get_venue_record
 
 REQUEST_LIMIT = RateLimit("age_verification_request", 30, timedelta(hours=1))
 UPLOAD_LIMIT = RateLimit("age_document_upload", 30, timedelta(hours=1))
@@ -40,11 +40,9 @@ SERVICE_CARD = Message(
 
 
 async def request_verification(db: AsyncSession, user: User, venue_id: UUID) -> AgeVerification:
-    venue = await db.get(Venue, venue_id)
-    if venue is None or venue.closed_at is not None:
-        raise DomainError(ErrorCode.NOT_FOUND)
+    venue = await get_open_venue(db, venue_id)
     await count_attempt(db, REQUEST_LIMIT, str(user.id))
-    return await _get_or_create_user_request(db, venue_id, user.id)
+    return await _get_or_create_user_request(db, venue.id, user.id)
 
 
 async def start_card_verification(db: AsyncSession, staff: Staff, card_id: UUID) -> AgeVerification:
@@ -52,8 +50,7 @@ async def start_card_verification(db: AsyncSession, staff: Staff, card_id: UUID)
     card = await get_venue_record(db, staff, Card, card_id, lock=True)
     if card.kind == CardKind.SERVICE:
         raise DomainError(ErrorCode.INVALID_STATE, SERVICE_CARD)
-    if card.status == CardStatus.BLOCKED:
-        raise DomainError(ErrorCode.CARD_BLOCKED)
+    check_is_active(card)
     if card.owner_id is not None:
         return await _get_or_create_user_request(db, card.venue_id, card.owner_id)
     return await _get_or_create_request(
@@ -65,7 +62,7 @@ async def start_card_verification(db: AsyncSession, staff: Staff, card_id: UUID)
     )
 
 
-async def authorize_upload(db: AsyncSession, user: User, verification_id: UUID) -> None:
+async def authorise_upload(db: AsyncSession, user: User, verification_id: UUID) -> None:
     """Check an upload before its body is read."""
     await count_attempt(db, UPLOAD_LIMIT, str(user.id))
     await _lock_own_request(db, user, verification_id)

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../fakeApi';
 import { findById } from '../fakeApi/errors';
@@ -17,6 +17,6 @@ export async function renderCardDetail(cardId: string, values: Partial<FakeCard>
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
     const buttons = await screen.findAllByRole('button', { name });
-    for (const button of buttons.slice(-1)) fireEvent.press(button);
+    await act(async () => fireEvent.press(buttons.at(-1)!));
   }
 }

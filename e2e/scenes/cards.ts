@@ -6,7 +6,7 @@ import { createUser } from '../support/api';
 import { createCard, createTap, createVenue, verifyAge } from '../support/venue';
 
 const LONG_NAME = 'Alexandra-Constantina Popescu-Brâncoveanu';
-const UNKNOWN_TAG_UID = '04A22B1A6F5C80';
+const UNKNOWN_TAG_UID = '04FFEEDDCCBBAA';
 
 function findCard(params: object) {
   return async ({ api, venueId }: SceneContext) => {

@@ -9,7 +9,7 @@ import { advanceTime } from '../../../dev/testing/renderApp';
 async function openSelection(menuItem: RegExp) {
   const app = await renderCardDetail(CARD_IDS.walkIn);
   await pressButtons(/More actions/, menuItem);
-  await screen.findByTestId('camera-preview');
+  await advanceTime(1);
   return { ...app, showCode: (value: string) => act(() => app.device.controls.showCode(value)) };
 }
 

@@ -10,6 +10,7 @@ from tests.cards.helpers import (
     get_balance,
     list_transactions,
     load,
+    post_operation,
     refund,
     replace,
     return_card,
@@ -70,9 +71,7 @@ async def test_replacement_shows_nothing_of_its_earlier_guest(bar, blank_card):
 async def test_replacement_keeps_a_guests_drink_allowance(bar, factory, guest_card, blank_card):
     await factory.update(bar.venue, drink_limit=1)
     await bar.pour(304, guest_card)
-    await bar.operator_client.post(
-        f"/cards/{guest_card.id}/drink-limit-extensions", json={"drinkCount": 2}
-    )
+    await post_operation(bar.operator_client, guest_card, "drink-limit-extensions", drinkCount=2)
 
     await replace(bar.operator_client, guest_card, blank_card)
 

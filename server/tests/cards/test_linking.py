@@ -16,6 +16,7 @@ from tests.cards.helpers import (
     link,
     list_transactions,
     load,
+    post_operation,
     scan,
 )
 
@@ -137,9 +138,7 @@ async def test_linking_gives_the_guests_records_to_the_owner(bar, factory, guest
     await factory.update(bar.venue, drink_limit=4)
     await bar.pour(100, guest_card)
     await bar.authorise(guest_card)
-    await bar.operator_client.post(
-        f"/cards/{guest_card.id}/drink-limit-extensions", json={"drinkCount": 1}
-    )
+    await post_operation(bar.operator_client, guest_card, "drink-limit-extensions", drinkCount=1)
 
     await link_as_staff(bar, guest_card, await create_token(bar.customer_client))
 

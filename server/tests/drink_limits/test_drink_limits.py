@@ -6,6 +6,7 @@ import pytest
 
 from halba.models.audit import AuditEntry
 from halba.models.pour import Pour
+from tests.cards.helpers import post_operation
 from tests.support.bar import create_bar
 
 
@@ -20,9 +21,9 @@ async def fetch_max_volume(bar, card=None):
     return (await bar.authorise(card)).json()["maxVolumeMl"]
 
 
-async def extend_limit(bar, card, drink_count=1):
-    return await bar.operator_client.post(
-        f"/cards/{card.id}/drink-limit-extensions", json={"drinkCount": drink_count}
+async def extend_limit(bar, card, drink_count=1, key=None):
+    return await post_operation(
+        bar.operator_client, card, "drink-limit-extensions", key, drinkCount=drink_count
     )
 
 
@@ -127,12 +128,20 @@ async def test_extension_returns_the_allowance(bar):
 
     response = await extend_limit(bar, bar.card, 2)
 
-    assert response.json() == {
+    assert response.json()["drinkAllowance"] == {
         "limitDrinkCount": 3,
         "extensionDrinkCount": 2,
         "usedDrinkCount": 0.5,
         "leftDrinkCount": 2.5,
     }
+
+
+async def test_retried_extension_applies_once(bar):
+    await extend_limit(bar, bar.card, key="first-attempt")
+
+    await extend_limit(bar, bar.card, key="first-attempt")
+
+    assert await fetch_max_volume(bar) == 608
 
 
 async def test_extension_applies_to_all_cards_of_the_owner(bar, factory):

@@ -1,4 +1,4 @@
-"""Applies a balance operation once, however often its request arrives."""
+"""Applies an operation on a card once, however often its request arrives."""
 
 from collections.abc import Awaitable, Callable
 from typing import TypeVar

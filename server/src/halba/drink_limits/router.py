@@ -2,20 +2,24 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from halba.auth.dependencies import CurrentUser
+from halba.cards.dependencies import CardStaff, IdempotencyKeyHeader
+from halba.cards.idempotency import apply_idempotent_operation
+from halba.cards.schemas import StaffCard
 from halba.core.http.dependencies import Database
 from halba.drink_limits import service
-from halba.drink_limits.schemas import DrinkAllowance, DrinkLimitExtensionCreate
-from halba.models.card import Card
-from halba.models.membership import Role
-from halba.venues.access import require_record_staff
+from halba.drink_limits.schemas import DrinkLimitExtensionCreate
 
-router = APIRouter(tags=["drink limits"])
+router = APIRouter(tags=["drink_limits"])
 
 
 @router.post("/cards/{card_id}/drink-limit-extensions", status_code=201)
 async def extend_drink_limit(
-    db: Database, user: CurrentUser, card_id: UUID, body: DrinkLimitExtensionCreate
-) -> DrinkAllowance:
-    staff = await require_record_staff(db, user, Card, card_id, Role.OPERATOR)
-    return await service.extend_drink_limit(db, staff, card_id, body.drink_count)
+    db: Database,
+    staff: CardStaff,
+    card_id: UUID,
+    body: DrinkLimitExtensionCreate,
+    key: IdempotencyKeyHeader,
+) -> StaffCard:
+    return await apply_idempotent_operation(
+        service.extend_drink_limit, db, staff, card_id, body, key
+    )

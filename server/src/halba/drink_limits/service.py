@@ -9,7 +9,7 @@ from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.localization import Message
 from halba.drink_limits.allowance import fetch_allowance
-from halba.drink_limits.schemas import DrinkAllowance
+from halba.drink_limits.schemas import DrinkLimitExtensionCreate
 from halba.models.audit import AuditAction
 from halba.models.card import Card
 from halba.models.drink_limit import DrinkLimitExtension
@@ -25,8 +25,8 @@ NO_DRINK_LIMIT = Message(
 
 
 async def extend_drink_limit(
-    db: AsyncSession, staff: Staff, card_id: UUID, drink_count: int
-) -> DrinkAllowance:
+    db: AsyncSession, staff: Staff, card_id: UUID, body: DrinkLimitExtensionCreate
+) -> None:
     card = await get_venue_record(db, staff, Card, card_id, lock=True)
     if card.owner_id == staff.user.id:
         raise DomainError(ErrorCode.FORBIDDEN, OWN_CARD)
@@ -37,13 +37,12 @@ async def extend_drink_limit(
             card_generation=card.generation,
             holder_id=card.owner_id,
             business_date=get_business_date(staff.venue, get_current_time()),
-            drink_count=drink_count,
+            drink_count=body.drink_count,
         )
     )
     allowance = await fetch_allowance(db, card, staff.venue)
     if allowance is None:
         raise DomainError(ErrorCode.INVALID_STATE, NO_DRINK_LIMIT)
     new_limit = allowance.limit_drink_count
-    change = Change("drink_limit", new_limit - drink_count, new_limit)
+    change = Change("drink_limit", new_limit - body.drink_count, new_limit)
     record_staff_action(db, staff, AuditAction.DRINK_LIMIT_EXTENDED, card, change)
-    return allowance

@@ -14,11 +14,11 @@ const STREETS =
   'M-10 56L410 2M-10 204l420-52M-10 288l420-52M14-10l40 320M192-10l40 320M268-10l30 220' +
   'M332-10l40 320M72 134l22 176M132 88l150-19M150 226l108-13';
 
-function MapGround({ isDark }: { isDark: boolean }) {
+function MapBackground({ isDark }: { isDark: boolean }) {
   const colors = isDark ? fakeColors.darkMap : fakeColors.lightMap;
   return (
     <Svg width="100%" height="100%" viewBox="0 0 400 300" preserveAspectRatio="xMidYMid slice">
-      <Rect width={400} height={300} fill={colors.ground} />
+      <Rect width={400} height={300} fill={colors.land} />
       <Path d={PARKS} fill={colors.park} />
       <Path d={RIVER} fill="none" stroke={colors.water} strokeWidth={16} />
       <Path d={STREETS} fill="none" stroke={colors.road} strokeWidth={2.5} />
@@ -40,8 +40,13 @@ export function MarkerMap(props: MarkerMapProps) {
 
   return (
     <View testID="map" style={[styles.map, style]}>
-      <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={() => onSelect(null)}>
-        <MapGround isDark={isDark} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={() => onSelect(null)}
+      >
+        <MapBackground isDark={isDark} />
       </Pressable>
       {userPosition && <View style={[styles.userPosition, projectPoint(userPosition)]} />}
       {markers.map((marker) => {

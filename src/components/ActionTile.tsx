@@ -48,6 +48,7 @@ export function ActionTile({
         <IconSquare icon={icon} tone={tone} />
         {badgeCount > 0 && (
           <CountBadge
+            maxFontSizeMultiplier={1.2}
             style={{ position: 'absolute', top: -6, right: -10, fontFamily: fontFamilies.bold }}
           >
             {badgeCount > 99 ? '99+' : badgeCount}

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { createFakeApi } from '../fakeApi';
 import { findById } from '../fakeApi/errors';
 import { cardsStore, type FakeCard } from '../fakeApi/state/cards';
@@ -11,12 +9,4 @@ export async function renderCardDetail(cardId: string, values: Partial<FakeCard>
   const card = Object.assign(findById(api.read(cardsStore), cardId), values);
   const app = await renderApp({ api, user: 'operator', route: 'CardDetail', params: { cardId } });
   return { ...app, card };
-}
-
-/** Presses each button once it has appeared. A sheet's button wins over the screen's. */
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    const buttons = await screen.findAllByRole('button', { name });
-    await act(async () => fireEvent.press(buttons.at(-1)!));
-  }
 }

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Presses each button once it has appeared. A sheet's button wins over the screen's. */
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
     const buttons = await screen.findAllByRole('button', { name });
-    for (const button of buttons.slice(-1)) fireEvent.press(button);
+    await act(async () => fireEvent.press(buttons.at(-1)!));
   }
 }

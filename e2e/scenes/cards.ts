@@ -63,7 +63,7 @@ function selectCard(purpose: string): Omit<Scene, 'name'> {
 async function chooseUnlinkedCard(page: Page) {
   await page.getByRole('tab', { name: 'Search' }).click();
   await page
-    .getByRole('button', { name: /Not linked/ })
+    .getByRole('button', { name: /Not linked/, disabled: false })
     .first()
     .click();
 }
@@ -137,6 +137,18 @@ export const scenes: Scene[] = [
   { name: 'cards-refund', ...busyCard, interact: pressInOrder('More actions', 'Pay back up to') },
   { name: 'cards-return', ...busyCard, interact: pressInOrder('More actions', 'Return card') },
   { name: 'cards-unlink', ...busyCard, interact: pressInOrder('More actions', 'Unlink') },
+  {
+    name: 'cards-release',
+    ...busyCard,
+    login: () => createBusyVenue({ isPouring: true }),
+    interact: pressInOrder('reserved at a tap'),
+  },
+  {
+    name: 'cards-unblock',
+    ...regularCard,
+    getParams: findCard({ status: 'blocked' }),
+    interact: pressInOrder(/^Unblock$/),
+  },
   { name: 'cards-select', ...selectCard('transfer') },
   { name: 'cards-link-customer', ...selectCard('linkCustomer') },
   { name: 'cards-replace', ...selectCard('replace'), interact: chooseUnlinkedCard },

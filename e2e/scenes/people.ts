@@ -29,6 +29,11 @@ export const scenes: Scene[] = [
     ...openTab('staff'),
     interact: createPresses('Radu Stan', 'Make manager'),
   },
+  {
+    name: 'people-remove-sheet',
+    ...openTab('staff'),
+    interact: createPresses('Radu Stan', 'Remove from the team'),
+  },
   { name: 'people-user-sheet', ...openTab('users'), interact: createPresses('Verified') },
   {
     name: 'people-invitation-sheet',

@@ -110,7 +110,11 @@ export const scenes: Scene[] = [
     name: 'sessions-open-sheet',
     login: 'operator',
     route: 'Sessions',
-    interact: (page) => press(page, 'New session'),
+    async interact(page) {
+      await press(page, 'New session');
+      await page.getByRole('tab', { name: 'Search' }).click();
+      await press(page, /Not linked/);
+    },
   },
   { name: 'sessions-detail', ...sessionDetail, getParams: findOpenSession },
   {

@@ -82,12 +82,40 @@ export const scenes: Scene[] = [
   { name: 'products-new', login, route: 'ProductForm', hasDataStates: false },
   { name: 'products-edit', ...productScene },
 
+  {
+    name: 'products-archived',
+    login,
+    route: 'Products',
+    interact: (page) => page.getByRole('tab', { name: 'Archived' }).click(),
+  },
+  {
+    name: 'products-archive-sheet',
+    login: async () => (await createVenue()).manager,
+    route: 'ProductForm',
+    async getParams({ api, venueId }) {
+      const product = {
+        name: 'Dovleac',
+        style: 'Pumpkin ale',
+        abv: 6,
+        pricePer100mlMinor: 540,
+        alcoholic: true,
+      };
+      return { productId: (await api.post(`/venues/${venueId}/products`, product)).data.id };
+    },
+    interact: pressButtons('Archive product'),
+  },
   { name: 'kegs-on-tap', login, route: 'Kegs' },
   {
     name: 'kegs-stock',
     login,
     route: 'Kegs',
     interact: (page) => page.getByRole('tab', { name: 'In stock' }).click(),
+  },
+  {
+    name: 'kegs-finished-list',
+    login,
+    route: 'Kegs',
+    interact: (page) => page.getByRole('tab', { name: 'Finished' }).click(),
   },
   { name: 'kegs-new', login, route: 'KegForm' },
   { name: 'kegs-detail', ...kegScene },
@@ -132,6 +160,12 @@ export const scenes: Scene[] = [
     interact: pressButtons('More actions', 'Replace key'),
   },
   {
+    name: 'stations-new-key-sheet',
+    login: createCrowdedVenue,
+    route: 'Stations',
+    interact: pressButtons(/Main wall/, 'More actions', 'Replace key', 'Create a new key'),
+  },
+  {
     name: 'stations-retire-sheet',
     ...stationScene,
     interact: pressButtons('More actions', 'Retire station'),
@@ -150,6 +184,12 @@ export const scenes: Scene[] = [
   },
 
   { name: 'happyHours-list', login, route: 'HappyHours' },
+  {
+    name: 'happyHours-delete-sheet',
+    login,
+    route: 'HappyHours',
+    interact: pressButtons('Delete After work'),
+  },
   {
     name: 'happyHours-edit',
     login,

@@ -38,7 +38,8 @@ export type RootStackParamList = {
   IssueCards: { tagUid?: string } | undefined;
   SelectCard:
     | { purpose: 'transfer' | 'replace' | 'linkCustomer'; cardId: string }
-    | { purpose: 'attachTag'; tagUid: string };
+    | { purpose: 'attachTag'; tagUid: string }
+    | { purpose: 'openSession' };
   AgeVerifications: undefined;
   AgeVerificationDetail: { verificationId: string };
   CardAgeCheck: { cardId: string };

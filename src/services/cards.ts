@@ -118,6 +118,15 @@ export const useReturnCard = (cardId: string) =>
     request('post', '/cards/{card_id}/return', { path: { card_id: cardId }, body, idempotencyKey }),
   );
 
+export const useExtendDrinkLimit = (cardId: string) =>
+  useCardMutation(({ idempotencyKey, ...body }: Idempotent<Schemas['DrinkLimitExtensionCreate']>) =>
+    request('post', '/cards/{card_id}/drink-limit-extensions', {
+      path: { card_id: cardId },
+      body,
+      idempotencyKey,
+    }),
+  );
+
 export const useCardCommand = (cardId: string) =>
   useCardMutation((command: 'block' | 'unblock' | 'unlink' | 'release-reservations') =>
     request('post', `/cards/{card_id}/${command}`, { path: { card_id: cardId } }).then(

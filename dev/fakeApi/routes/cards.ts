@@ -1,5 +1,4 @@
 import { normalizeCardNumber } from '../../../src/domain/cardNumber';
-import { requireFound } from '../errors';
 import { createPage } from '../paging';
 import { defineRoute } from '../router';
 import {
@@ -94,12 +93,4 @@ export const cardRoutes = [
   ),
 
   defineRoute('post', '/cards/{card_id}/tag', (context) => updateCard(context, context.body)),
-
-  defineRoute('post', '/cards/{card_id}/drink-limit-extensions', ({ body, ...context }) => {
-    const allowance = requireFound(requireStaffCard(context).drinkAllowance);
-    allowance.limitDrinkCount += body.drinkCount;
-    allowance.extensionDrinkCount += body.drinkCount;
-    allowance.leftDrinkCount += body.drinkCount;
-    return allowance;
-  }),
 ];

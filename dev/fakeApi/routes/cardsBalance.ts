@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../src/api/types';
-import { findById, Refusal } from '../errors';
+import { findById, Refusal, requireFound } from '../errors';
 import { defineRoute } from '../router';
 import {
   checkIsActive,
@@ -107,6 +107,14 @@ export const cardBalanceRoutes = [
       }
       Object.assign(card, { balanceMinor: 0, complimentaryMinor: 0 });
       releaseCard(context.read, card);
+    }),
+  ),
+  defineRoute('post', '/cards/{card_id}/drink-limit-extensions', ({ body, ...context }) =>
+    applyOnce(context, (card) => {
+      const allowance = requireFound(card.drinkAllowance);
+      allowance.limitDrinkCount += body.drinkCount;
+      allowance.extensionDrinkCount += body.drinkCount;
+      allowance.leftDrinkCount += body.drinkCount;
     }),
   ),
 ];

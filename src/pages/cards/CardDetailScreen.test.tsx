@@ -4,8 +4,9 @@ import { createFakeApi } from '../../../dev/fakeApi';
 import { CARD_IDS, createTransaction, transactionsStore } from '../../../dev/fakeApi/state/cards';
 import { USER_IDS } from '../../../dev/fakeApi/state/identity';
 import { PILS, SESSION_IDS } from '../../../dev/fakeApi/state/sessions';
-import { pressButtons, renderCardDetail } from '../../../dev/testing/cardDetail';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderCardDetail } from '../../../dev/testing/cardDetail';
+import { pressButtons } from '../../../dev/testing/pressButtons';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 test('a transaction says who made it', async () => {
   await renderCardDetail(CARD_IDS.virtual);
@@ -126,17 +127,34 @@ test('an open session can be closed', async () => {
   expect(await screen.findByText('Session closed')).toBeOnTheScreen();
 });
 
-test('a reached drink limit can be extended', async () => {
-  await renderCardDetail(CARD_IDS.virtual, {
-    drinkAllowance: {
-      limitDrinkCount: 4,
-      extensionDrinkCount: 0,
-      usedDrinkCount: 4,
-      leftDrinkCount: 0,
-    },
+describe('a reached drink limit', () => {
+  const renderLimitedCard = () =>
+    renderCardDetail(CARD_IDS.virtual, {
+      drinkAllowance: {
+        limitDrinkCount: 4,
+        extensionDrinkCount: 0,
+        usedDrinkCount: 4,
+        leftDrinkCount: 0,
+      },
+    });
+
+  test('can be extended', async () => {
+    await renderLimitedCard();
+
+    await pressButtons(/Drink limit reached/, 'Add 1 drink');
+
+    expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
   });
 
-  await pressButtons(/Drink limit reached/, 'Add 1 drink');
+  test('is extended once when a lost response is retried', async () => {
+    const { api, card } = await renderLimitedCard();
+    api.failNext('post', '/cards/{card_id}/drink-limit-extensions', 'lostResponse');
+    await pressButtons(/Drink limit reached/, 'Add 1 drink');
+    await advanceTime(12_000);
 
-  expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
+    await pressButtons('Add 1 drink');
+
+    await screen.findByText('Drink limit extended');
+    expect(card.drinkAllowance?.limitDrinkCount).toBe(5);
+  });
 });

@@ -15,7 +15,7 @@ import { useCardDetail } from './detail/useCardDetail';
 import { CardSheets } from './sheets/CardSheets';
 import { useCardLabels } from './useCardLabels';
 
-const SKELETON = (
+const skeleton = (
   <>
     <SkeletonCard height={196} />
     <SkeletonCard height={88} columnCount={4} />
@@ -33,7 +33,7 @@ export function CardDetailScreen() {
   if (!hasUsableData(cardQuery)) {
     return (
       <Screen title={t('detail.title')}>
-        <QueryFallback query={cardQuery} skeleton={SKELETON} />
+        <QueryFallback query={cardQuery} skeleton={skeleton} />
       </Screen>
     );
   }

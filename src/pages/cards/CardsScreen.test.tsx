@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { CARD_NUMBERS, cardsStore } from '../../../dev/fakeApi/state/cards';
-import { pressButtons } from '../../../dev/testing/cardDetail';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 async function search(text: string) {

@@ -49,6 +49,7 @@ export function CardsScreen() {
       right={
         <IconButton
           icon={Add}
+          size={24}
           variant="primary"
           label={t('issue.title')}
           onPress={openIssueCards}

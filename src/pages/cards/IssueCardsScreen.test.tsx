@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButtons } from '../../../dev/testing/cardDetail';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function issueBatch(countText: string, user: 'operator' | 'manager' = 'operator') {

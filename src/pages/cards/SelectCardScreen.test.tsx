@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CARD_IDS, CARD_NUMBERS } from '../../../dev/fakeApi/state/cards';
 import { issueCardToken } from '../../../dev/fakeApi/state/cardTokens';
 import { USER_IDS } from '../../../dev/fakeApi/state/identity';
-import { pressButtons, renderCardDetail } from '../../../dev/testing/cardDetail';
+import { renderCardDetail } from '../../../dev/testing/cardDetail';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 async function openSelection(menuItem: RegExp) {
@@ -46,6 +47,15 @@ test('a replacement ends on the new card with the balance', async () => {
 
   expect(await screen.findByText('Transfer from ·· 4242')).toBeOnTheScreen();
   expect(app.navigation.getCurrentRoute()?.params).toEqual({ cardId: CARD_IDS.blank });
+});
+
+test('a card with a balance cannot be chosen as a replacement', async () => {
+  await renderCardDetail(CARD_IDS.blank);
+  await pressButtons(/More actions/, /Replace card/);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Search' }));
+
+  expect(await screen.findByRole('button', { name: /4242/ })).toBeDisabled();
 });
 
 test("a customer's code links the card", async () => {

@@ -9,6 +9,7 @@ import { useRouteParams } from '../../hooks/useAppNavigation';
 import { createStaffCardQuery } from '../../services/cards';
 import { AttachTagFlow } from './select/AttachTagFlow';
 import { LinkCustomerFlow } from './select/LinkCustomerFlow';
+import { OpenSessionFlow } from './select/OpenSessionFlow';
 import { ReplaceFlow } from './select/ReplaceFlow';
 import { TransferFlow } from './select/TransferFlow';
 
@@ -35,5 +36,6 @@ function SourceCardFlow({ purpose, cardId }: { purpose: keyof typeof FLOWS; card
 export function SelectCardScreen() {
   const params = useRouteParams('SelectCard');
   if (params.purpose === 'attachTag') return <AttachTagFlow tagUid={params.tagUid} />;
+  if (params.purpose === 'openSession') return <OpenSessionFlow />;
   return <SourceCardFlow {...params} />;
 }

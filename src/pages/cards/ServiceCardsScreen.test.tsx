@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { cardsStore } from '../../../dev/fakeApi/state/cards';
 import { USER_IDS } from '../../../dev/fakeApi/state/identity';
-import { pressButtons } from '../../../dev/testing/cardDetail';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 test('a manager issues a cleaning card to a staff member', async () => {

@@ -34,9 +34,9 @@ export function ServiceCardsScreen() {
   return (
     <Screen
       title={t('service.title')}
-      subtitle={t('service.rowHint')}
+      subtitle={venue.name}
       scroll={false}
-      right={<IconButton {...issueProps} variant="primary" />}
+      right={<IconButton {...issueProps} size={24} variant="primary" />}
     >
       <PagedList
         query={query}

@@ -3,14 +3,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../dev/fakeApi';
 import { CARD_IDS } from '../../../dev/fakeApi/state/cards';
 import { findOpenSession } from '../../../dev/fakeApi/state/sessions';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const renderSessions = (api = createFakeApi()) =>
   renderApp({ api, user: 'operator', route: 'Sessions' });
 
 async function chooseCard(name: RegExp) {
-  fireEvent.press(screen.getByRole('button', { name: 'New session' }));
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButtons('New session');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Search' }));
+  await pressButtons(name, 'Open session');
 }
 
 test('an open session shows its holder, start and totals', async () => {

@@ -16,7 +16,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMembership } from '../../hooks/useMembership';
 import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { createSessionsQuery, type Session, type SessionStatus } from '../../services/sessions';
-import { OpenSessionSheet } from './OpenSessionSheet';
 import { SessionRow } from './SessionRow';
 import { useDaySections } from './useDaySections';
 
@@ -24,11 +23,10 @@ const STATUSES: SessionStatus[] = ['open', 'closed'];
 const POLLING_INTERVAL_MS = 10_000;
 
 export function SessionsScreen() {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'cards']);
   const navigation = useAppNavigation();
   const { venue, role } = useMembership();
   const [status, setStatus] = useState<SessionStatus>('open');
-  const [isOpening, setIsOpening] = useState(false);
   const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS);
   const query = useInfiniteQuery({
     ...createSessionsQuery(venue.id, status),
@@ -41,9 +39,9 @@ export function SessionsScreen() {
       <TileGrid>
         <ActionTile
           icon={AddCircle}
-          label={t('opening.action')}
+          label={t('cards:session.select')}
           write
-          onPress={() => setIsOpening(true)}
+          onPress={() => navigation.navigate('SelectCard', { purpose: 'openSession' })}
         />
         <ActionTile
           icon={MoneyRemove}
@@ -83,7 +81,6 @@ export function SessionsScreen() {
           />
         }
       />
-      <OpenSessionSheet visible={isOpening} onClose={() => setIsOpening(false)} />
     </Screen>
   );
 }

@@ -58,7 +58,7 @@ export const cards = {
     sessionOpen: 'Session open · {{volume}}',
     complimentary: '{{amount}} on the house',
     blocked: "This card is blocked. It can't pour or be loaded.",
-    holderLeft: 'This person has left the venue, so the card no longer pours.',
+    holderLeft: 'This person has left the team, so the card no longer pours.',
     moreHint: 'Refund, transfer, age check',
     physicalMoreHint: 'Return, refund, transfer, replace',
   },
@@ -173,6 +173,8 @@ export const cards = {
   },
   session: {
     action: 'Session',
+    select: 'New session',
+    selectHint: 'Choose its card',
     openTitle: 'Open a session?',
     openMessage: 'It closes by itself after 30 minutes without a pour.',
     open: 'Open session',
@@ -254,7 +256,8 @@ export const cards = {
     emptyTitle: 'No service cards yet',
     message:
       "Give staff a card for tasting, waste or line cleaning. Its pours aren't charged, and are listed by person.",
-    sheetMessage: 'It pours without charge or age check, and stops working when the person leaves.',
+    sheetMessage:
+      'It pours without charge or age check, and stops working when the person leaves the team.',
     noTransactions: 'A service card holds no money',
     pours: 'Service pours',
     issue: 'Issue a service card',

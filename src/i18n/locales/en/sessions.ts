@@ -16,15 +16,6 @@ export const sessions = {
       message: 'Finished visits appear here with their totals.',
     },
   },
-  opening: {
-    action: 'New session',
-    title: 'Open a session',
-    message: 'Choose the card. A first pour also opens a session by itself.',
-    search: 'Card number or holder',
-    noCards: 'No active card found',
-    more: 'Search to find other cards.',
-    success: 'Session opened',
-  },
   detail: {
     title: 'Session',
     total: 'Total',

@@ -1,9 +1,9 @@
 export const cards = {
   title: 'Carduri',
   kinds: {
-    virtual: 'Card virtual ·· {{last4}}',
-    physical: 'Card ·· {{last4}}',
-    service: 'Serviciu ·· {{last4}}',
+    virtual: 'Card virtual\u00a0··\u00a0{{last4}}',
+    physical: 'Card\u00a0··\u00a0{{last4}}',
+    service: 'Serviciu\u00a0··\u00a0{{last4}}',
   },
   statuses: {
     active: 'Activ',
@@ -29,7 +29,7 @@ export const cards = {
   drinkCount_few: '{{count}} băuturi',
   drinkCount_other: '{{count}} de băuturi',
   list: {
-    search: 'Nume, număr sau ultimele 4',
+    search: 'Nume sau număr de card',
     filters: {
       linked: 'Asociate',
       unlinked: 'Neasociate',
@@ -47,8 +47,8 @@ export const cards = {
     pour: 'Turnare',
     adjust: 'Ajustare',
     refund: 'Rambursare',
-    transferIn: 'Transfer de pe ·· {{last4}}',
-    transferOut: 'Transfer pe ·· {{last4}}',
+    transferIn: 'Transfer de pe\u00a0··\u00a0{{last4}}',
+    transferOut: 'Transfer pe\u00a0··\u00a0{{last4}}',
     void: 'Turnare anulată',
     voided: 'anulată',
     tap: 'Robinet {{number}}',
@@ -60,13 +60,13 @@ export const cards = {
     sessionOpen: 'Sesiune deschisă · {{volume}}',
     complimentary: '{{amount}} din partea casei',
     blocked: 'Cardul este blocat. Nu poate turna și nu poate fi alimentat.',
-    holderLeft: 'Persoana a plecat din local, așa că acest card nu mai toarnă.',
+    holderLeft: 'Persoana nu mai face parte din echipă, așa că acest card nu mai toarnă.',
     moreHint: 'Rambursare, transfer, vârstă',
     physicalMoreHint: 'Returnare, rambursare, înlocuire',
   },
   age: {
     title: 'Verificarea vârstei',
-    menuHint: 'Vezi sau schimbă starea clientului',
+    menuHint: 'Vezi, aprobă sau revocă verificarea',
     verified: 'Vârstă verificată',
     none: 'Verifică vârsta',
     pending: 'Verificare solicitată',
@@ -78,10 +78,10 @@ export const cards = {
     action: 'Alimentare',
     title: 'Alimentează cardul',
     presets: 'Sume rapide',
-    paidBy: 'Plătit cu',
+    paidBy: 'Metodă de plată',
     currentBalance: 'Sold {{amount}}',
-    submit: 'Alimentează {{amount}}',
-    success: 'Ai alimentat {{amount}}',
+    submit: 'Alimentează cu {{amount}}',
+    success: 'Card alimentat cu {{amount}}',
   },
   adjust: {
     action: 'Ajustare',
@@ -90,7 +90,7 @@ export const cards = {
     add: 'Adaugă',
     deduct: 'Scade',
     addHint: 'Creditul adăugat este din partea casei și nu se rambursează.',
-    available: '{{amount}} disponibil',
+    available: 'Disponibil: {{amount}}',
     reasonPlaceholder: 'De exemplu, prea multă spumă',
     submit: 'Salvează ajustarea',
     success: 'Soldul a fost ajustat',
@@ -120,7 +120,7 @@ export const cards = {
     select: 'Alege noul card',
     source: 'Înlocuiește: {{card}}',
     message:
-      'Cardul ·· {{oldLast4}} se blochează, iar soldul de {{amount}} și titularul trec pe cardul ·· {{newLast4}}.',
+      'Cardul\u00a0··\u00a0{{oldLast4}} se blochează, iar soldul de {{amount}} și titularul trec pe cardul\u00a0··\u00a0{{newLast4}}.',
     success: 'Cardul a fost înlocuit',
   },
   return: {
@@ -129,7 +129,7 @@ export const cards = {
     message:
       'Cardul se resetează pentru următorul client. Titularul, verificarea vârstei și tranzacțiile nu mai apar pe el.',
     payOut: 'De plătit',
-    writeOff: 'Din partea casei, se anulează',
+    writeOff: 'Credit gratuit anulat',
     submit: 'Plătește {{amount}} și resetează',
     submitWithoutRefund: 'Resetează cardul',
     success: 'Card returnat. Plătește {{amount}}',
@@ -151,7 +151,7 @@ export const cards = {
   },
   link: {
     title: 'Asociază unui client',
-    menuHint: 'Scanează codul din aplicația lui Halba',
+    menuHint: 'Scanează codul din aplicația clientului',
     hint: 'Scanează codul din aplicația clientului',
     success: 'Asociat cu {{name}}',
   },
@@ -165,8 +165,8 @@ export const cards = {
     success: 'Cardul a fost dezasociat',
   },
   release: {
-    row: '{{amount}} rezervat la robinet',
-    rowHint: '{{amount}} disponibil',
+    row: 'Rezervat la robinet: {{amount}}',
+    rowHint: 'Disponibil: {{amount}}',
     title: 'Eliberezi rezervarea?',
     message:
       'Fă asta doar dacă robinetul nu a turnat nimic. Dacă raportează mai târziu, turnarea se taxează doar în limita soldului.',
@@ -175,6 +175,8 @@ export const cards = {
   },
   session: {
     action: 'Sesiune',
+    select: 'Sesiune nouă',
+    selectHint: 'Alege cardul',
     openTitle: 'Deschizi o sesiune?',
     openMessage: 'Se închide singură după 30 de minute fără turnări.',
     open: 'Deschide sesiunea',
@@ -207,8 +209,8 @@ export const cards = {
   },
   tag: {
     select: 'Alege cardul',
-    title: 'Adaugi eticheta?',
-    message: 'Cine are eticheta poate turna din soldul cardului ·· {{last4}}.',
+    title: 'Adaugi eticheta NFC?',
+    message: 'Cine are eticheta poate turna din soldul cardului\u00a0··\u00a0{{last4}}.',
     confirm: 'Adaugă eticheta',
     success: 'Eticheta a fost adăugată',
   },
@@ -219,9 +221,9 @@ export const cards = {
       'Fiecare card primește un număr de 16 cifre și o etichetă QR de tipărit. Cardurile sunt goale la început.',
     tagMessage: 'Noul card funcționează imediat cu această etichetă. Este gol la început.',
     count: 'Număr de carduri',
-    countHint: 'Cel mult {{max}} odată',
+    countHint: 'Cel mult {{max}} deodată',
     presets: 'Loturi uzuale',
-    tagHeading: 'Un card nou pentru această etichetă',
+    tagHeading: 'Un card nou pentru eticheta NFC',
     success_one: 'Cardul a fost emis',
     success_few: 'Cardurile au fost emise',
     success_other: 'Cardurile au fost emise',
@@ -243,14 +245,14 @@ export const cards = {
     labelCaption: 'Scanează la robinet',
   },
   batches: {
-    name_one: 'Card ·· {{last4}}',
+    name_one: 'Card\u00a0··\u00a0{{last4}}',
     name_few: '{{count}} carduri',
     name_other: '{{count}} de carduri',
     title: 'Retipărește',
     rowHint: 'Etichetele cardurilor emise anterior',
     emptyTitle: 'Încă nu ai emis carduri',
     audited:
-      'Cine știe un număr îi poate cheltui soldul. Fiecare export este trecut în jurnalul de audit.',
+      'Cine știe un număr îi poate cheltui soldul. Fiecare export este trecut în jurnalul de modificări.',
   },
   service: {
     title: 'Carduri de serviciu',
@@ -261,7 +263,7 @@ export const cards = {
     message:
       'Dă-le angajaților un card pentru degustare, pierderi sau curățarea liniilor. Turnările nu se taxează și apar pe numele fiecăruia.',
     sheetMessage:
-      'Toarnă fără plată și fără verificarea vârstei și nu mai funcționează după ce persoana pleacă.',
+      'Toarnă fără plată și fără verificarea vârstei și nu mai funcționează după ce persoana iese din echipă.',
     noTransactions: 'Un card de serviciu nu are sold',
     pours: 'Turnări de serviciu',
     issue: 'Emite un card de serviciu',

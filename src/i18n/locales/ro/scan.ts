@@ -2,7 +2,7 @@ export const scan = {
   title: 'Scanează',
   subtitle: 'Codul, cardul sau brățara clientului',
   unknownTag: {
-    title: 'Etichetă nouă',
+    title: 'Etichetă NFC nouă',
     message: 'Această etichetă nu aparține niciunui card al localului.',
     issue: 'Creează un card nou',
     issueDescription: 'Un card gol, pe care îl poți alimenta imediat',

@@ -17,15 +17,6 @@ export const sessions = {
       message: 'Vizitele încheiate apar aici, cu totalurile lor.',
     },
   },
-  opening: {
-    action: 'Sesiune nouă',
-    title: 'Deschide o sesiune',
-    message: 'Alege cardul. Sesiunea se deschide și singură, la prima turnare.',
-    search: 'Număr de card sau titular',
-    noCards: 'Niciun card activ găsit',
-    more: 'Caută ca să găsești alte carduri.',
-    success: 'Sesiune deschisă',
-  },
   detail: {
     title: 'Sesiune',
     total: 'Total',

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAttachTag } from '../../../services/cards';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
+import { useAttachTag, type CardListItem } from '../../../services/cards';
 import { CardRow } from '../CardRow';
 import { CardPicker } from './CardPicker';
-import { useCardSelection } from './useCardSelection';
 
 export function AttachTagFlow({ tagUid }: { tagUid: string }) {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
-  const { selectedCard, pickerProps, sheetProps } = useCardSelection();
+  const { item: selectedCard, select, sheetProps } = useSheetSelection<CardListItem>();
   const attachTag = useAttachTag();
 
   async function attachTo(cardId: string) {
@@ -21,7 +21,12 @@ export function AttachTagFlow({ tagUid }: { tagUid: string }) {
 
   return (
     <>
-      <CardPicker {...pickerProps} title={t('tag.select')} filters={{ kind: 'physical' }} />
+      <CardPicker
+        paused={sheetProps.visible}
+        onSelect={select}
+        title={t('tag.select')}
+        filters={{ kind: 'physical' }}
+      />
       {selectedCard && (
         <ConfirmSheet
           {...sheetProps}

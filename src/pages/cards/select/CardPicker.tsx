@@ -18,13 +18,13 @@ const METHODS = ['scan', 'search'] as const;
 
 interface CardSearchProps extends PropsWithChildren {
   filters: CardFilters;
-  /** A card that is listed but cannot be chosen. */
-  excludedCardId?: string;
+  /** A listed card that fails this is disabled. The server checks a scanned one. */
+  isSelectable?: (card: CardListItem) => boolean;
   onSelect: (card: CardListItem) => void;
 }
 
 /** `children` appear above the search field. */
-function CardSearch({ filters, excludedCardId, onSelect, children }: CardSearchProps) {
+function CardSearch({ filters, isSelectable, onSelect, children }: CardSearchProps) {
   const { t } = useTranslation('cards');
   const { text, setText, searchText, query } = useCardSearch(filters);
   return (
@@ -37,7 +37,11 @@ function CardSearch({ filters, excludedCardId, onSelect, children }: CardSearchP
         </>
       }
       renderItem={(card) => (
-        <CardRow card={card} disabled={card.id === excludedCardId} onPress={() => onSelect(card)} />
+        <CardRow
+          card={card}
+          disabled={isSelectable?.(card) === false}
+          onPress={() => onSelect(card)}
+        />
       )}
       empty={
         searchText ? (

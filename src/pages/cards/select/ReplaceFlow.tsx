@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
-import { useReplaceCard, type StaffCard } from '../../../services/cards';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
+import { useReplaceCard, type CardListItem, type StaffCard } from '../../../services/cards';
 import { useCardLabels } from '../useCardLabels';
 import { CardPicker } from './CardPicker';
-import { useCardSelection } from './useCardSelection';
 
 export function ReplaceFlow({ source }: { source: StaffCard }) {
   const { t } = useTranslation('cards');
   const { formatMoney, getCardName } = useCardLabels();
   const navigation = useAppNavigation();
-  const { selectedCard, pickerProps, sheetProps } = useCardSelection();
+  const { item: selectedCard, select, sheetProps } = useSheetSelection<CardListItem>();
   const { getKey } = useIdempotencyKey();
   const replace = useReplaceCard(source.id);
 
@@ -24,11 +24,12 @@ export function ReplaceFlow({ source }: { source: StaffCard }) {
   return (
     <>
       <CardPicker
-        {...pickerProps}
+        paused={sheetProps.visible}
+        onSelect={select}
         title={t('replace.select')}
         subtitle={t('replace.source', { card: getCardName(source) })}
         filters={{ kind: 'physical', status: 'active', linked: false }}
-        excludedCardId={source.id}
+        isSelectable={(card) => card.id !== source.id && card.balanceMinor === 0}
       />
       {selectedCard && (
         <ConfirmSheet

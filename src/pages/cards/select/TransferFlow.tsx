@@ -7,13 +7,13 @@ import { createAmountRule } from '../../../domain/fieldRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useForm } from '../../../hooks/useForm';
 import { useFormat } from '../../../hooks/useFormat';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
 import { useTransferBalance, type CardListItem, type StaffCard } from '../../../services/cards';
 import { CardRow } from '../CardRow';
 import { parseAmountUpTo, type CardSheetProps } from '../sheets/cardSheet';
 import { LargeAmountField } from '../sheets/LargeAmountField';
 import { useCardLabels } from '../useCardLabels';
 import { CardPicker } from './CardPicker';
-import { useCardSelection } from './useCardSelection';
 
 function TransferSheet({ card, target, ...sheet }: CardSheetProps & { target: CardListItem }) {
   const { t } = useTranslation('cards');
@@ -61,16 +61,17 @@ function TransferSheet({ card, target, ...sheet }: CardSheetProps & { target: Ca
 export function TransferFlow({ source }: { source: StaffCard }) {
   const { t } = useTranslation('cards');
   const { getCardName } = useCardLabels();
-  const { selectedCard, pickerProps, sheetProps } = useCardSelection();
+  const { item: selectedCard, select, sheetProps } = useSheetSelection<CardListItem>();
 
   return (
     <>
       <CardPicker
-        {...pickerProps}
+        paused={sheetProps.visible}
+        onSelect={select}
         title={t('transfer.select')}
         subtitle={t('transfer.source', { card: getCardName(source) })}
         filters={{ status: 'active' }}
-        excludedCardId={source.id}
+        isSelectable={(card) => card.id !== source.id && card.kind !== 'service'}
       />
       {selectedCard && (
         <TransferSheet key={selectedCard.id} {...sheetProps} card={source} target={selectedCard} />

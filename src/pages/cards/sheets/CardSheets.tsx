@@ -1,3 +1,5 @@
+import { Fragment } from 'react';
+
 import type { StaffCard } from '../../../services/cards';
 import { AdjustSheet } from './AdjustSheet';
 import { CARD_COMMANDS, type CardSheetName } from './cardSheet';
@@ -22,12 +24,17 @@ export function CardSheets({ card, sheetName, onOpen, onClose, onOutdated }: Car
   return (
     <>
       <MenuSheet {...getProps('menu')} onOpenSheet={onOpen} />
-      <LoadSheet {...getProps('load')} />
-      <AdjustSheet {...getProps('adjust')} />
-      <RefundSheet {...getProps('refund')} />
+      {/* The key discards the idempotency key of an unanswered request once the user has seen a new
+          balance or limit. Otherwise the server would take the next equal amount for a retry. */}
+      <Fragment key={`${card.balanceMinor}:${card.drinkAllowance?.limitDrinkCount}`}>
+        <LoadSheet {...getProps('load')} />
+        <AdjustSheet {...getProps('adjust')} />
+        <RefundSheet {...getProps('refund')} />
+        <DrinkLimitSheet {...getProps('drinkLimit')} />
+      </Fragment>
       <ReturnSheet {...getProps('return')} onOutdated={onOutdated} />
       <SessionSheet {...getProps('session')} />
-      <DrinkLimitSheet {...getProps('drinkLimit')} />
+
       {CARD_COMMANDS.map((command) => (
         <CommandSheet key={command} {...getProps(command)} command={command} />
       ))}

@@ -4,7 +4,7 @@ import { number, object } from 'yup';
 import { FormChoiceField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useForm } from '../../../hooks/useForm';
-import { useExtendDrinkLimit } from '../../../services/drinkLimits';
+import { useExtendDrinkLimit } from '../../../services/cards';
 import type { CardSheetProps } from './cardSheet';
 
 const DRINK_COUNTS = [1, 2, 3, 4];
@@ -16,7 +16,7 @@ export function DrinkLimitSheet({ card, ...sheet }: CardSheetProps) {
   const form = useForm({
     initialValues: { drinkCount: 1 },
     schema,
-    onSubmit: ({ drinkCount }) => extend.mutateAsync(drinkCount),
+    onSubmit: (values, { idempotencyKey }) => extend.mutateAsync({ ...values, idempotencyKey }),
     successMessage: t('drinks.success'),
     onSuccess: sheet.onClose,
   });

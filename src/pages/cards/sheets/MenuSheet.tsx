@@ -35,49 +35,49 @@ export function MenuSheet({ card, onOpenSheet, ...sheet }: MenuSheetProps) {
       icon: CardReceive,
       title: t('return.title'),
       subtitle: t('return.menuHint'),
-      run: () => onOpenSheet('return'),
+      onSelect: () => onOpenSheet('return'),
     },
     {
       isOffered: card.refundableMinor > 0,
       icon: MoneySend,
       title: t('refund.title'),
       subtitle: t('refund.menuHint', { amount: formatMoney(card.refundableMinor) }),
-      run: () => onOpenSheet('refund'),
+      onSelect: () => onOpenSheet('refund'),
     },
     {
       isOffered: card.availableMinor > 0,
       icon: ArrowSwapHorizontal,
       title: t('transfer.title'),
       subtitle: t('transfer.menuHint'),
-      run: () => navigation.navigate('SelectCard', { purpose: 'transfer', cardId }),
+      onSelect: () => navigation.navigate('SelectCard', { purpose: 'transfer', cardId }),
     },
     {
       isOffered: isPhysical,
       icon: ConvertCard,
       title: t('replace.title'),
       subtitle: t('replace.menuHint'),
-      run: () => navigation.navigate('SelectCard', { purpose: 'replace', cardId }),
+      onSelect: () => navigation.navigate('SelectCard', { purpose: 'replace', cardId }),
     },
     {
       isOffered: isPhysical && isActive && !card.holder,
       icon: Link21,
       title: t('link.title'),
       subtitle: t('link.menuHint'),
-      run: () => navigation.navigate('SelectCard', { purpose: 'linkCustomer', cardId }),
+      onSelect: () => navigation.navigate('SelectCard', { purpose: 'linkCustomer', cardId }),
     },
     {
       isOffered: isPhysical && card.holder !== null,
       icon: ProfileRemove,
       title: t('unlink.action'),
       subtitle: t('unlink.menuHint'),
-      run: () => onOpenSheet('unlink'),
+      onSelect: () => onOpenSheet('unlink'),
     },
     {
       isOffered: true,
       icon: Personalcard,
       title: t('age.title'),
       subtitle: t('age.menuHint'),
-      run: () => navigation.navigate('CardAgeCheck', { cardId }),
+      onSelect: () => navigation.navigate('CardAgeCheck', { cardId }),
     },
   ];
 
@@ -86,7 +86,7 @@ export function MenuSheet({ card, onOpenSheet, ...sheet }: MenuSheetProps) {
       <OfflineBanner />
       <RowGroup onSurface>
         {actions.map(
-          ({ isOffered, run, ...row }) =>
+          ({ isOffered, onSelect, ...row }) =>
             isOffered && (
               <ListRow
                 key={row.title}
@@ -94,7 +94,7 @@ export function MenuSheet({ card, onOpenSheet, ...sheet }: MenuSheetProps) {
                 disabled={!isOnline}
                 onPress={() => {
                   sheet.onClose();
-                  run();
+                  onSelect();
                 }}
               />
             ),

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CARD_IDS } from '../../../../dev/fakeApi/state/cards';
-import { pressButtons, renderCardDetail } from '../../../../dev/testing/cardDetail';
+import { renderCardDetail } from '../../../../dev/testing/cardDetail';
+import { pressButtons } from '../../../../dev/testing/pressButtons';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 
 const RECONNECTION_MS = 12_000;
@@ -70,6 +71,23 @@ describe('load', () => {
 
     await screen.findByText('Loaded 100.00 RON');
     expect(card.balanceMinor).toBe(16_140);
+  });
+
+  test('after a lost response, a load from the new balance is a new load', async () => {
+    const { api, card } = await openLoadSheet();
+    api.failNext('post', '/cards/{card_id}/load', 'lostResponse');
+    await pressButtons('Load 100.00 RON');
+    await advanceTime(RECONNECTION_MS);
+    await pressButtons('Close');
+    await advanceTime(RECONNECTION_MS);
+    await screen.findByText('161.40');
+    await pressButtons('Load');
+    fireEvent.press(await screen.findByRole('radio', { name: '100' }));
+
+    await pressButtons('Load 100.00 RON');
+
+    await screen.findByText('Loaded 100.00 RON');
+    expect(card.balanceMinor).toBe(26_140);
   });
 
   test('a second load of the same amount is a new load', async () => {

@@ -10,6 +10,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { HappyHour } from '../../services/happyHours';
 import { getWeekdayDate, WEEKDAYS } from './schedule';
 
@@ -50,6 +51,7 @@ export function HappyHourCard({ happyHour, onDelete }: HappyHourCardProps) {
   const { t } = useTranslation('happyHours');
   const navigation = useAppNavigation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { name, productIds, startTime, endTime } = happyHour;
   const products = productIds ? t('productCount', { count: productIds.length }) : t('allProducts');
 
@@ -59,13 +61,13 @@ export function HappyHourCard({ happyHour, onDelete }: HappyHourCardProps) {
         onPress={() => navigation.navigate('HappyHourForm', { happyHourId: happyHour.id })}
         className="gap-3 rounded-card bg-surface p-4"
       >
-        <View className="flex-row items-center gap-3 pr-8">
+        <View className={isLargeText ? 'gap-3' : 'flex-row items-center gap-3 pr-8'}>
           <IconSquare size={56}>
             <Text variant="rowTitle" color="accentText" maxFontSizeMultiplier={1.1}>
               {format.number(-happyHour.discountPercent)}%
             </Text>
           </IconSquare>
-          <View className="flex-1">
+          <View className={isLargeText ? '' : 'flex-1'}>
             <Text variant="section" numberOfLines={2}>
               {name}
             </Text>

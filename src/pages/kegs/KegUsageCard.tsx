@@ -7,6 +7,7 @@ import { Surface } from '../../components/Surface';
 import { Text } from '../../components/Text';
 import { TileGrid } from '../../components/TileGrid';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../hooks/useMembership';
 import type { KegDetail } from '../../services/kegs';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -24,11 +25,12 @@ export function KegUsageCard({ keg: { usage, remainingMl } }: { keg: KegDetail }
   const { venue } = useMembership();
   const { colors } = useTheme();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const listedShares = SHARES.filter(({ name }) => name !== 'voidedMl' || usage.voidedMl > 0);
 
   return (
     <Surface>
-      <TileGrid>
+      <TileGrid columnCount={isLargeText ? 1 : undefined}>
         {usage.yieldPercent !== null && (
           <StatTile
             onSurface
@@ -52,12 +54,12 @@ export function KegUsageCard({ keg: { usage, remainingMl } }: { keg: KegDetail }
         <View style={{ flexGrow: remainingMl }} />
       </View>
       {listedShares.map(({ name, color }) => (
-        <View key={name} accessible className="flex-row items-center gap-2.5">
+        <View key={name} accessible className="flex-row flex-wrap items-center gap-x-2.5">
           <View className="size-2.5 rounded-full" style={{ backgroundColor: colors[color] }} />
-          <Text color="textSecondary" className="flex-1">
+          <Text color="textSecondary" className="max-w-[90%]">
             {t(`usage.${name}`)}
           </Text>
-          <Text variant="rowTitle" tabular>
+          <Text variant="rowTitle" tabular className="grow text-right">
             {format.volume(usage[name])}
           </Text>
         </View>

@@ -18,7 +18,7 @@ function ExistingProductForm({ productId }: { productId: string }) {
         query={query}
         skeleton={
           <>
-            <SkeletonCard height={116} />
+            <SkeletonCard height={200} />
             <SkeletonCard height={420} />
           </>
         }

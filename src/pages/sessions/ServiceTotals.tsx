@@ -9,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StatTile } from '../../components/StatTile';
 import { TileGrid } from '../../components/TileGrid';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ServicePourTotals } from '../../services/pours';
 import { PURPOSE_ICONS, PURPOSES } from './servicePurposes';
 
@@ -22,12 +23,13 @@ interface ServiceTotalsProps {
 export function ServiceTotals({ people, selectedUserId, onSelect }: ServiceTotalsProps) {
   const { t } = useTranslation(['sessions', 'cards', 'common']);
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const shownPeople = people.filter(({ userId }) => userId === (selectedUserId ?? userId));
   const showEveryone = { label: t('service.everyone'), onPress: () => onSelect(undefined) };
 
   return (
     <>
-      <TileGrid>
+      <TileGrid columnCount={isLargeText ? 1 : undefined}>
         {PURPOSES.map((purpose) => (
           <StatTile
             key={purpose}

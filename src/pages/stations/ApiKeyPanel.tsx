@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { useFeedback } from '../../hooks/useFeedback';
 
-/** The app's typeface draws `I` and `l` alike, and a key may be typed in by hand. */
+/** A monospaced key is easier to type into a controller by hand. */
 const KEY_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
 
 export function ApiKeyPanel({ apiKey }: { apiKey: string }) {

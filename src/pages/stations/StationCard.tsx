@@ -8,6 +8,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { StationStatusBadge } from '../../components/StationStatusBadge';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Station } from '../../services/stations';
 import { useLastSeenText } from './stationStatus';
 import { getTapState, needsAttention, TAP_STATE_TONES } from './tapState';
@@ -16,6 +17,7 @@ export function StationCard({ station }: { station: Station }) {
   const { t } = useTranslation('stations');
   const navigation = useAppNavigation();
   const getLastSeenText = useLastSeenText();
+  const isLargeText = useIsLargeText();
   const attentionCount = station.taps.filter(needsAttention).length;
 
   return (
@@ -23,9 +25,9 @@ export function StationCard({ station }: { station: Station }) {
       onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
       className="gap-3 rounded-card bg-surface p-4"
     >
-      <View className="flex-row items-center gap-3">
-        <IconSquare icon={Cpu} />
-        <View className="flex-1">
+      <View className={isLargeText ? 'items-start gap-2' : 'flex-row items-center gap-3'}>
+        {!isLargeText && <IconSquare icon={Cpu} />}
+        <View className={isLargeText ? '' : 'flex-1'}>
           <Text variant="section" numberOfLines={2}>
             {station.name}
           </Text>

@@ -8,12 +8,14 @@ import { FormNumberField } from '../../components/form/fields';
 import { Notice } from '../../components/Notice';
 import { useDevice } from '../../device/DeviceContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VenueSettingsForm } from './useVenueSettingsForm';
 
 export function PositionFields({ form }: { form: VenueSettingsForm }) {
   const { t } = useTranslation(['venueSettings', 'common']);
   const device = useDevice();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const [failure, setFailure] = useState<'denied' | 'unavailable'>();
 
   async function fillCurrentPosition() {
@@ -33,9 +35,9 @@ export function PositionFields({ form }: { form: VenueSettingsForm }) {
 
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <View className={isLargeText ? 'gap-3' : 'flex-row gap-2.5'}>
         {(['lat', 'lng'] as const).map((name) => (
-          <View key={name} className="flex-1">
+          <View key={name} className={isLargeText ? '' : 'flex-1'}>
             <FormNumberField form={form} name={name} kind="signed" label={t(`position.${name}`)} />
           </View>
         ))}

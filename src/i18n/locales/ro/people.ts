@@ -19,7 +19,7 @@ export const people = {
       title: 'Nicio invitație în așteptare',
       message: 'Invită un coleg prin e-mail. Invitația se acceptă în aplicație.',
     },
-    scan: 'Scanează codul unui client',
+    scan: 'Scanează un cod',
   },
   changeRole: {
     manager: {

@@ -65,7 +65,7 @@ export const sessions = {
     everyone: 'Arată-i pe toți',
     emptyTitle: 'Nicio turnare de serviciu în această perioadă',
     emptyMessage:
-      'Degustările, pierderile și curățarea liniilor apar aici, pe numele celui al cărui card a fost folosit.',
+      'Degustările, pierderile și curățarea liniilor apar aici, pe numele titularului de card.',
     cards: 'Carduri de serviciu',
   },
 };

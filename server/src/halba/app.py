@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -74,6 +75,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         app.state.settings = settings or Settings()
         app.state.engine = create_engine(app.state.settings)
         app.state.session_factory = create_session_factory(app.state.engine)
+        # Otherwise each full collection scans every imported object, and stalls all requests.
+        gc.freeze()
         yield
         await app.state.engine.dispose()
 

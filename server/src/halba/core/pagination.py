@@ -13,6 +13,7 @@ from sqlalchemy import ColumnElement, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
+from halba.core.database import force_custom_plans
 from halba.core.errors import FieldError
 from halba.core.localization import Message
 from halba.core.schemas import BoundedDate, Response, Text
@@ -64,6 +65,7 @@ async def fetch_page(
 
     `sort_keys` must be non-null and unique together, so the last one is normally the id.
     """
+    await force_custom_plans(db)
     if page.cursor is not None:
         position = _decode_cursor(page.cursor, sort_keys)
         keys = tuple_(*sort_keys)

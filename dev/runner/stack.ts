@@ -34,7 +34,7 @@ export function getApiLogPath(stack: Stack): string {
   return path.join(stack.stateDirectory, 'api.log');
 }
 
-export function buildServerEnvironment(stack: Stack): Record<string, string> {
+function buildServerEnvironment(stack: Stack): Record<string, string> {
   return {
     DATABASE_URL: stack.databaseUrl,
     SECRET_KEY: 'development-only-secret-key-0123456789',

@@ -51,9 +51,3 @@ export async function readLatestEmail(recipient: string) {
   const { data } = await tools.get('/messages', { params: { recipient } });
   return data[0] as { subject: string; body: string } | undefined;
 }
-
-/** Returns the value of the user's newest unused QR code, as their open preview has issued it. */
-export async function readDisplayedCode(displayName: string) {
-  const { data } = await tools.get<{ label: string; value: string }[]>('/codes');
-  return data.find(({ label }) => label === `${displayName} · phone`)?.value;
-}

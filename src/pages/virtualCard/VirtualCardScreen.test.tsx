@@ -203,6 +203,16 @@ describe('a pour', () => {
     expect(screen.getByText('Hala 9 · Tap 4')).toBeOnTheScreen();
   });
 
+  test('hides the open session until its receipt', async () => {
+    const { api } = await renderVirtualCard();
+    await screen.findByText('Open session');
+
+    startPour(api.read, getShownToken());
+    await advanceSeconds(2);
+
+    expect(screen.queryByText('Open session')).toBeNull();
+  });
+
   test('with the previous code shows too, while that is valid', async () => {
     const { api } = await renderVirtualCard();
     const previousToken = getShownToken();

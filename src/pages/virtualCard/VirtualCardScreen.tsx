@@ -34,7 +34,8 @@ export function VirtualCardScreen() {
         ) : (
           <PouringCard {...pourProps} status={status} />
         )}
-        <OpenSessions />
+        {/* Until the report, the drinks left exclude the whole reserved volume. */}
+        {pour && <OpenSessions />}
       </Screen>
     );
   }

@@ -8,6 +8,9 @@ import { appearanceSelected, type Preferences } from '../../redux/preferencesSli
 import { useAppDispatch, useAppSelector } from '../../redux/store';
 import { palettes, type ColorScheme } from '../../theme/colors';
 
+/** Three labels share the width of the screen. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 const PREVIEWS: { appearance: Preferences['appearance']; schemes: ColorScheme[] }[] = [
   { appearance: 'system', schemes: ['light', 'dark'] },
   { appearance: 'light', schemes: ['light'] },
@@ -53,6 +56,7 @@ export function AppearanceSection() {
               color={appearance === preference ? 'accentText' : 'text'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               className="pb-1 text-center"
             >
               {t(`settings.appearances.${appearance}`)}

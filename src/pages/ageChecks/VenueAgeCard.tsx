@@ -20,8 +20,8 @@ export function VenueAgeCard({ checks: { current, earlier } }: { checks: VenueAg
 
   return (
     <Surface>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
+        <View className="grow basis-[55%]">
           <Text variant="section" role="heading">
             {venue.name}
           </Text>

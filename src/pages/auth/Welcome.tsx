@@ -20,6 +20,7 @@ export function Welcome() {
           <Text
             variant="label"
             color="accentText"
+            maxFontSizeMultiplier={1}
             style={{ letterSpacing: 1.2, textTransform: 'uppercase' }}
           >
             {t('brand.descriptor')}

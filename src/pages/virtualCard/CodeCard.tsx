@@ -26,6 +26,8 @@ const SURFACE_PADDING = 16;
 const MAX_HEIGHT_SHARE = 0.42;
 /** The rest of the white frame is the quiet zone that readers need. */
 const CODE_SHARE = 0.78;
+/** A larger hint would push the code under the tab bar of a small phone. */
+const MAX_HINT_FONT_SCALE = 1.4;
 
 export function CodeCard({ token, isCovered }: CodeCardProps) {
   const { t } = useTranslation('virtualCard');
@@ -40,7 +42,9 @@ export function CodeCard({ token, isCovered }: CodeCardProps) {
           <Text variant="rowTitle" numberOfLines={1}>
             {displayName || t('code.unnamedHolder')}
           </Text>
-          <Text variant="secondary">{t('code.singleUse')}</Text>
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}>
+            {t('code.singleUse')}
+          </Text>
         </View>
         <View className="size-11">{token && !isCovered && <CountdownRing token={token} />}</View>
       </View>

@@ -6,7 +6,7 @@ import type { Schemas } from './types';
 type ErrorResponse = Schemas['ErrorResponse'];
 
 /** The server's codes, and the client's own for a request that got no usable response. */
-export type ApiErrorCode = ErrorResponse['code'] | 'network' | 'timeout' | 'unexpected';
+type ApiErrorCode = ErrorResponse['code'] | 'network' | 'timeout' | 'unexpected';
 
 /** A failed request. `message` is translated text for users. */
 export class ApiError extends Error {

@@ -8,7 +8,7 @@ import { http } from './http';
 const PROBE_INTERVAL_MS = 2_000;
 
 /** Sets the online state from whether `GET /health` reaches the server. */
-export async function probeServer(): Promise<void> {
+async function probeServer(): Promise<void> {
   const isReachable = await http.get('/health').then(
     () => true,
     (error: unknown) => !isConnectionError(toApiError(error)),

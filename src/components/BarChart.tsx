@@ -7,7 +7,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { Surface } from './Surface';
 import { Text } from './Text';
 
-export interface Bar {
+interface Bar {
   /** The short text on the axis. */
   label: string;
   value: number;

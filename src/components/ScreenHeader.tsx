@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { PressableScale } from './PressableScale';
@@ -31,13 +33,15 @@ export function ScreenHeader({ title, subtitle, left, right, titleAction }: Scre
   const isPushed = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0]?.key !== route.key,
   );
+  const isNarrow = useIsNarrowWindow();
+  const isCompact = (useIsLargeText() && isNarrow) || (title?.length ?? 0) > LONG_TITLE_LENGTH;
   if (title === undefined && !isPushed) return null;
 
   const titles = (
     <>
       <View className="flex-row items-center gap-1.5">
         <Text
-          variant={title && title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={isCompact ? 'heading' : 'title'}
           role={title ? 'heading' : undefined}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}

@@ -3,7 +3,7 @@ import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizo
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Moneys from 'iconsax-react-nativejs/dist/esm/Moneys';
 import MoneySend from 'iconsax-react-nativejs/dist/esm/MoneySend';
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import ArrowRotateLeft from 'iconsax-react-nativejs/dist/esm/ArrowRotateLeft';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../api/types';
@@ -19,7 +19,7 @@ const ICONS = {
   adjust: Edit2,
   refund: MoneySend,
   transfer: ArrowSwapHorizontal,
-  void: RotateLeft,
+  void: ArrowRotateLeft,
 };
 
 function getTitle(transaction: Transaction, t: TFunction<'cards'>): string {

@@ -1,6 +1,6 @@
 const CARD_NUMBER_LENGTH = 16;
 
-export type CardNumberError = 'characters' | 'length' | 'checksum';
+type CardNumberError = 'characters' | 'length' | 'checksum';
 
 /** Removes whitespace and every kind of hyphen, which pasted text often contains. */
 export function normalizeCardNumber(input: string): string {

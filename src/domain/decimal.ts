@@ -1,6 +1,6 @@
 import type { Language } from '../i18n/i18n';
 
-export type DecimalResult =
+type DecimalResult =
   { status: 'parsed'; scaledValue: number } | { status: 'invalid' | 'tooManyDecimals' };
 
 /** Keeps a number and its unit on one line. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorToken } from '../../theme/colors';
 import { Text } from '../Text';
 
@@ -23,8 +24,6 @@ interface ColumnsProps {
   end: ReactNode;
 }
 
-/** Above this font scale the value moves below the title. */
-const STACKED_FONT_SCALE = 1.3;
 const CHARACTER_WIDTH = 8.8;
 const WORD_LENGTH_RANGE = { min: 9, max: 14 };
 
@@ -54,7 +53,7 @@ export function RowTexts({
   detail,
   trailing,
 }: RowTextsProps) {
-  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const endAlignment = isStacked ? '' : 'text-right';
   const titleText = (
     <Text variant="rowTitle" color={titleColor} numberOfLines={isStacked ? 4 : 2}>

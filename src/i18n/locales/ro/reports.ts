@@ -23,7 +23,7 @@ export const reports = {
   till: {
     title: 'Încasări',
     detail: 'Alimentări minus rambursări',
-    movements: 'Intrări\u00a0{{loads}} · ieșiri\u00a0{{refunds}}',
+    movements: 'Intrări {{loads}} · ieșiri\u00a0{{refunds}}',
     noMoney: 'Fără bani încasați',
   },
   operators: {

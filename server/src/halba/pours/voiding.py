@@ -26,7 +26,7 @@ ALREADY_VOIDED = Message(
 )
 HOLDER_CHANGED = Message(
     en="The card has been returned or unlinked since, so this pour can't be voided.",
-    ro="Cardul a fost între timp returnat sau disociat, așa că turnarea nu poate fi anulată.",
+    ro="Cardul a fost între timp returnat sau dezasociat, așa că turnarea nu poate fi anulată.",
 )
 SERVICE_POUR = Message(
     en="A service pour isn't charged, so there is nothing to void.",

@@ -36,11 +36,15 @@ export const queryClient: QueryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onSuccess(_data, _variables, _context, mutation) {
-      if (mutation.meta?.skipInvalidation) return;
-      void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.skipInvalidation });
+      if (!mutation.meta?.skipInvalidation) invalidateServerData();
     },
   }),
 });
+
+/** Refetches what is on screen, and marks the rest stale, after something changed on the server. */
+export function invalidateServerData(): void {
+  void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.skipInvalidation });
+}
 
 /** Options for `useInfiniteQuery` over a route that returns `{items, nextCursor}`. */
 export function createPagedQuery<TPage extends Page<unknown>>(

@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { invalidateServerData } from '../../api/queryClient';
 import { useDevice } from '../../device/DeviceContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import { i18n } from '../../i18n/i18n';
@@ -11,21 +11,20 @@ export function useTokenFeedback(
   usedStatus: CardTokenStatus | undefined,
   refusedAt: string | undefined,
 ) {
-  const queryClient = useQueryClient();
   const device = useDevice();
   const { showSuccess } = useFeedback();
 
   useEffect(() => {
     if (!usedStatus) return;
     const { status, venue } = usedStatus;
-    void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.skipInvalidation });
+    invalidateServerData();
     if (status === 'scanned') {
       showSuccess(i18n.t('virtualCard:scanned', { venue: venue?.name }));
     }
     if (status === 'cancelled') showSuccess(i18n.t('virtualCard:cancelled'));
     if (status === 'pouring') device.playHaptic('selection');
     if (status === 'settled') device.playHaptic('success');
-  }, [usedStatus, queryClient, device, showSuccess]);
+  }, [usedStatus, device, showSuccess]);
 
   useEffect(() => {
     if (refusedAt) device.playHaptic('error');

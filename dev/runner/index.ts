@@ -42,7 +42,8 @@ async function runDevStack(): Promise<void> {
     killOthersOn: ['failure', 'success'],
   });
   // Expo gets the terminal itself, for its QR code and keyboard commands.
-  const expo = spawn('expo', ['start', 'dev', '--port', String(DEV_STACK.ports.preview)], {
+  const expoOptions = ['--dev-client', '--port', String(DEV_STACK.ports.preview)];
+  const expo = spawn('expo', ['start', 'dev', ...expoOptions], {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, ...buildAppEnvironment(DEV_STACK), EXPO_NO_METRO_LAZY: '1' },
     stdio: 'inherit',

@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.pool import PoolProxiedConnection
 
+from halba.core.connection_pool import FairPool
 from halba.core.settings import DatabaseSettings
 
 POOL_SIZE = 20
@@ -22,11 +23,11 @@ POOL_SIZE = 20
 # Each takes at most 4 s, so its 503 comes within 5 s.
 POOL_TIMEOUT_SECONDS = 2
 CONNECT_TIMEOUT_SECONDS = 2
-RESPONSE_TIMEOUT_SECONDS = 4
+RESPONSE_TIMEOUT_SECONDS = 3.5
 
 REQUEST_SERVER_SETTINGS = {
     # Below `RESPONSE_TIMEOUT_SECONDS`, so that PostgreSQL stops a slow statement or a lock wait.
-    "statement_timeout": "3500ms",
+    "statement_timeout": "3s",
     # Releases the row locks of a server process that hangs or loses its network.
     "idle_in_transaction_session_timeout": "30s",
     # Compiling a report's statement takes longer than running it.
@@ -86,8 +87,9 @@ def _create_engine(
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=connect,
+        poolclass=FairPool,
         pool_size=POOL_SIZE,
-        max_overflow=0,
+        max_overflow=-1,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # The most recently used connection has the most statements prepared.
         pool_use_lifo=True,

@@ -37,7 +37,6 @@ CODE_BY_FRAMEWORK_STATUS = {
 }
 UNAVAILABILITY_ERRORS = (
     OSError,
-    sqlalchemy_errors.TimeoutError,
     asyncpg.PostgresConnectionError,
     asyncpg.OperatorInterventionError,
     asyncpg.InsufficientResourcesError,

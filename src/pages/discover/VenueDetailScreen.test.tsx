@@ -93,15 +93,13 @@ test('a verified customer is not asked to request verification', async () => {
 
 test('a rejected request shows its reason', async () => {
   const api = createFakeApi();
-  api
-    .read(verificationsStore)
-    .unshift(
-      createVerification({
-        userId: USER_IDS.customer,
-        status: 'revoked',
-        revokedReason: 'ID mismatch',
-      }),
-    );
+  api.read(verificationsStore).unshift(
+    createVerification({
+      userId: USER_IDS.customer,
+      status: 'revoked',
+      revokedReason: 'ID mismatch',
+    }),
+  );
 
   await renderApp({ ...HALA, api });
 

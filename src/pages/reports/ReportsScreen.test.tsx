@@ -10,17 +10,15 @@ const PATH = '/venues/{venue_id}/reports/summary';
 function renderReports() {
   const api = createFakeApi();
   const byManager = { cardId: CARD_IDS.walkIn, byUserId: USER_IDS.manager, byUserName: 'Ioana' };
-  api
-    .read(transactionsStore)
-    .push(
-      createTransaction({
-        ...byManager,
-        type: 'refund',
-        amountMinor: -1500,
-        paymentMethod: 'cash',
-      }),
-      createTransaction({ ...byManager, type: 'adjust', amountMinor: 200 }),
-    );
+  api.read(transactionsStore).push(
+    createTransaction({
+      ...byManager,
+      type: 'refund',
+      amountMinor: -1500,
+      paymentMethod: 'cash',
+    }),
+    createTransaction({ ...byManager, type: 'adjust', amountMinor: 200 }),
+  );
   return renderApp({ api, user: 'manager', route: 'Reports' });
 }
 

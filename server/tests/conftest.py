@@ -73,7 +73,10 @@ def clock():
 async def app(running_app, clock):
     """The application on an empty database."""
     async with running_app.state.engine.begin() as connection:
-        await connection.execute(text(f"TRUNCATE {', '.join(Base.metadata.tables)}"))
+        # The ledger's trigger refuses DELETE, which is much faster than TRUNCATE on small tables.
+        await connection.execute(text("TRUNCATE card_transactions"))
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
     return running_app
 
 

@@ -38,4 +38,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also loads the app's modules.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  // Each test file leaves its copy of React Native in the worker's heap.
+  workerIdleMemoryLimit: '1500MB',
 };

@@ -26,7 +26,7 @@ async def pour_history(world: World, venues: list[SeededVenue], end_time: dateti
         PlannedPour(at, venue, guest)
         for venue in venues
         for guest in venue.guests
-        for arrival in _plan_arrivals(world, venue)
+        for arrival in _plan_arrivals(world, venue, guest)
         for at in _plan_visit(world, arrival)
         if at < end_time
     ]
@@ -38,13 +38,16 @@ async def pour_history(world: World, venues: list[SeededVenue], end_time: dateti
         await planned.venue.serve_guest(planned.guest, tap, world.random.choice(VOLUMES_ML))
 
 
-def _plan_arrivals(world: World, venue: SeededVenue) -> list[datetime]:
+def _plan_arrivals(world: World, venue: SeededVenue, guest: Guest) -> list[datetime]:
     today = get_business_date(venue.record, world.end_time)
     arrivals = [
         get_business_day_start(venue.record, day) + timedelta(hours=world.random.triangular(11, 18))
         for day in (today - timedelta(days=age) for age in range(1, HISTORY_DAY_COUNT))
         if world.random.random() < ATTENDANCE_BY_WEEKDAY[day.weekday()]
     ]
+    if guest.card_number is None:
+        # The test login's phone must not start the night at its drink limit.
+        return arrivals
     # Whatever the real hour is, the last few are busy, so that the dashboard has something to show.
     hours_ago = world.random.triangular(0.2, TONIGHT_HOURS, 1)
     return [*arrivals, world.end_time - timedelta(hours=hours_ago)]

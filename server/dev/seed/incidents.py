@@ -89,8 +89,12 @@ async def _void_pour(venue: SeededVenue) -> None:
 async def _manage_stock(venue: SeededVenue) -> None:
     post = venue.manager.post
     await post(f"/kegs/{venue.taps[1].keg_id}/corrections", remainingMl=2400, reason="Weighed")
-    await post(f"/kegs/{venue.taps[0].keg_id}/empty")
-    await venue.connect_new_keg(venue.taps[0])
+    await post(
+        f"/taps/{venue.taps[0].id}/replace-keg",
+        currentKegId=venue.taps[0].keg_id,
+        finishCurrentKeg=True,
+        newKeg={"productId": venue.taps[0].product_id, "sizeMl": 30_000},
+    )
     for tap in venue.taps[1:4]:
         await post(f"{venue.path}/kegs", productId=tap.product_id, sizeMl=30_000)
     await venue.manager.patch(f"/products/{venue.taps[12].product_id}", pricePer100mlMinor=820)

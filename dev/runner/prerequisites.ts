@@ -13,7 +13,7 @@ function isPortFree(port: number): Promise<boolean> {
 
 async function findProblem(stack: Stack): Promise<string | undefined> {
   if (!existsSync(PYTHON_PATH)) {
-    return "The server's packages are missing. Run `poetry --directory server install`.";
+    return "The server's packages are missing. Run `poetry install` in server/.";
   }
   for (const [service, port] of Object.entries(stack.ports)) {
     if (!(await isPortFree(port))) {

@@ -134,6 +134,7 @@ class TapReading(NamedTuple):
     has_idle_session: bool
 
 
+# Correlated with `Card.id`, an EXISTS may hash the unsettled rows of every venue to test one card.
 READ_TAP = (
     select(
         Tap.id.label("tap_id"),
@@ -150,14 +151,14 @@ READ_TAP = (
         build_is_holder_verified(NOW).label("is_holder_verified"),
         exists()
         .where(
-            PourAuthorisation.card_id == Card.id,
+            PourAuthorisation.card_id == _LOCKED_CARD_ID,
             PourAuthorisation.card_generation == Card.generation,
             build_is_open_authorisation(NOW),
         )
         .label("is_card_in_use"),
         build_reserved_minor(NOW).label("reserved_minor"),
         exists()
-        .where(PourSession.card_id == Card.id, build_is_idle(NOW))
+        .where(PourSession.card_id == _LOCKED_CARD_ID, build_is_idle(NOW))
         .label("has_idle_session"),
     )
     .select_from(Tap)

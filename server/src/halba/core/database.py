@@ -19,15 +19,15 @@ from halba.core.connection_pool import FairPool
 from halba.core.settings import DatabaseSettings
 
 POOL_SIZE = 20
-# During an outage a request waits either for the pool and a new connection, or for one response.
-# Each takes at most 4 s, so its 503 comes within 5 s.
+# During an outage a request waits for the pool, and then for a new connection or for one response.
+# Each sum is below 5 s, the limit for its 503.
 POOL_TIMEOUT_SECONDS = 2
 CONNECT_TIMEOUT_SECONDS = 2
-RESPONSE_TIMEOUT_SECONDS = 3.5
+RESPONSE_TIMEOUT_SECONDS = 2.5
 
 REQUEST_SERVER_SETTINGS = {
     # Below `RESPONSE_TIMEOUT_SECONDS`, so that PostgreSQL stops a slow statement or a lock wait.
-    "statement_timeout": "3s",
+    "statement_timeout": "2s",
     # Releases the row locks of a server process that hangs or loses its network.
     "idle_in_transaction_session_timeout": "30s",
     # Compiling a report's statement takes longer than running it.

@@ -32,6 +32,7 @@ from halba.history.router import router as history_router
 from halba.kegs.router import router as kegs_router
 from halba.people.router import router as people_router
 from halba.pours.router import router as pours_router
+from halba.pours.router import station_router
 from halba.products.router import router as products_router
 from halba.reports.router import router as reports_router
 from halba.sessions.router import router as sessions_router
@@ -40,10 +41,12 @@ from halba.venues.router import router as venues_router
 
 # A route that takes a file sets its own `max_body_size`.
 MAX_BODY_BYTES = 64 * 1024
+# At the default of 700, most collections only rescan the objects of requests in flight.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 # Routes are matched in order, so the station routes come first.
 ROUTERS = [
-    pours_router,
+    station_router,
     accounts_router,
     age_verifications_router,
     audit_router,
@@ -57,6 +60,7 @@ ROUTERS = [
     history_router,
     kegs_router,
     people_router,
+    pours_router,
     products_router,
     reports_router,
     sessions_router,
@@ -77,6 +81,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         app.state.session_factory = create_session_factory(app.state.engine)
         # Otherwise each full collection scans every imported object, and stalls all requests.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
         await app.state.engine.dispose()
 
@@ -85,6 +90,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         version=version("halba"),
         lifespan=manage_resources,
         docs=None,
+        # Its spans would hold query strings, and it checks for a provider on each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": errors.ErrorResponse, "description": "Refused"},

@@ -3,17 +3,22 @@
 import traceback
 
 import structlog
+from structlog.typing import Processor
+
+# One list for every call of `configure_logging`, because a cached logger keeps its first.
+PROCESSORS: list[Processor] = [
+    structlog.contextvars.merge_contextvars,
+    structlog.processors.add_log_level,
+    structlog.processors.TimeStamper(fmt="iso"),
+    structlog.processors.JSONRenderer(),
+]
 
 
 def configure_logging() -> None:
     structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.JSONRenderer(),
-        ],
+        processors=PROCESSORS,
         logger_factory=structlog.WriteLoggerFactory(),
+        cache_logger_on_first_use=True,
     )
 
 

@@ -7,7 +7,7 @@ from typing import Protocol
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.models.happy_hour import HappyHour
@@ -41,8 +41,12 @@ class CurrentPrice:
     ends_at: datetime | None = None
 
 
+def select_happy_hours(venue_id: UUID) -> Select[HappyHour]:
+    return select(HappyHour).where(HappyHour.venue_id == venue_id)
+
+
 async def fetch_happy_hours(db: AsyncSession, venue_id: UUID) -> list[HappyHour]:
-    return list(await db.scalars(select(HappyHour).where(HappyHour.venue_id == venue_id)))
+    return list(await db.scalars(select_happy_hours(venue_id)))
 
 
 def get_current_price(

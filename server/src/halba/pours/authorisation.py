@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from pydantic import TypeAdapter
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import Connection
 
 from halba.card_tokens.redemption import check_token_usable
 from halba.cards.credentials import Identifier, IdentifierKind, parse_credential
@@ -41,28 +41,28 @@ UNKNOWN_TAP = Message(
 )
 
 
-async def authorise_pour(call: StationCall, request: AuthorisationRequest) -> AuthorisationResponse:
+def authorise_pour(call: StationCall, request: AuthorisationRequest) -> AuthorisationResponse:
     """A repeated request is always refused at first, so only a refusal looks for an earlier one."""
     identifier = parse_credential(request.credential)
     try:
-        return await _create_authorisation(call, request, identifier)
+        return _create_authorisation(call, request, identifier)
     except DomainError as refusal:
-        await call.connection.rollback()
-        station_id = await authenticate_station(call)
-        if response := await find_first_response(call.connection, station_id, request):
+        call.connection.rollback()
+        station_id = authenticate_station(call)
+        if response := find_first_response(call.connection, station_id, request):
             return response
-        await record_token_refusal(call.connection, identifier, refusal.code)
+        record_token_refusal(call.connection, identifier, refusal.code)
         raise
 
 
-async def _create_authorisation(
+def _create_authorisation(
     call: StationCall, request: AuthorisationRequest, identifier: Identifier
 ) -> AuthorisationResponse:
     connection = call.connection
-    card = await _lock_card(call, identifier)
+    card = _lock_card(call, identifier)
     now = get_current_time()
     _check_card(card, now)
-    tap = await _read_tap(connection, card, request.tap_number, now)
+    tap = _read_tap(connection, card, request.tap_number, now)
 
     max_volume_ml = min(request.requested_ml or card.max_pour_ml, card.max_pour_ml)
     price = abv_basis_points = 0
@@ -74,7 +74,7 @@ async def _create_authorisation(
         balance_limit_ml = get_balance_limit_ml(card.balance_minor - tap.reserved_minor, price)
         max_volume_ml = cap_volume(max_volume_ml, balance_limit_ml, ErrorCode.INSUFFICIENT_BALANCE)
     if card.drink_limit is not None and abv_basis_points > 0:
-        left_ul = await _fetch_left_alcohol_ul(connection, card, card.drink_limit, now)
+        left_ul = _fetch_left_alcohol_ul(connection, card, card.drink_limit, now)
         drink_limit_ml = get_volume_limit_ml(left_ul, abv_basis_points)
         max_volume_ml = cap_volume(max_volume_ml, drink_limit_ml, ErrorCode.DRINK_LIMIT_REACHED)
 
@@ -101,10 +101,8 @@ async def _create_authorisation(
         expires_at=now + AUTHORISATION_LIFETIME,
     )
     if tap.has_idle_session:
-        await connection.execute(
-            statements.CLOSE_IDLE_SESSION, {"locked_card_id": card.id, "now": now}
-        )
-    result = await connection.execute(
+        connection.execute(statements.CLOSE_IDLE_SESSION, {"locked_card_id": card.id, "now": now})
+    result = connection.execute(
         statements.INSERT_AUTHORISATION,
         {
             **authorisation.build_parameters(),
@@ -114,23 +112,23 @@ async def _create_authorisation(
     )
     if result.first() is None:
         raise DomainError(ErrorCode.IDEMPOTENCY_CONFLICT)
-    await mark_seen(call, card.last_seen_at, now)
+    mark_seen(call, card.last_seen_at, now)
     return build_response(authorisation)
 
 
-async def _lock_card(call: StationCall, identifier: Identifier) -> LockedCard:
+def _lock_card(call: StationCall, identifier: Identifier) -> LockedCard:
     is_token = identifier.kind == IdentifierKind.TOKEN
-    result = await call.connection.execute(
+    result = call.connection.execute(
         statements.LOCK_CARD_BY_KIND[identifier.kind],
         {
             "key_hash": call.key_hash,
             "identifier": identifier.token_hash if is_token else identifier.value,
         },
     )
-    row = result.mappings().first()
+    row = result.first()
     if row is None:
-        raise await explain_missing_card(call.connection, identifier)
-    return LockedCard(**row)
+        raise explain_missing_card(call.connection, identifier)
+    return LockedCard(*row)
 
 
 def _check_card(card: LockedCard, now: datetime) -> None:
@@ -142,10 +140,10 @@ def _check_card(card: LockedCard, now: datetime) -> None:
         raise DomainError(ErrorCode.CARD_BLOCKED)
 
 
-async def _read_tap(
-    connection: AsyncConnection, card: LockedCard, tap_number: int, now: datetime
+def _read_tap(
+    connection: Connection, card: LockedCard, tap_number: int, now: datetime
 ) -> TapReading:
-    result = await connection.execute(
+    result = connection.execute(
         statements.READ_TAP,
         {
             "locked_card_id": card.id,
@@ -154,10 +152,10 @@ async def _read_tap(
             "now": now,
         },
     )
-    row = result.mappings().first()
+    row = result.first()
     if row is None:
         raise DomainError(ErrorCode.NOT_FOUND, UNKNOWN_TAP)
-    tap = TapReading(**row)
+    tap = TapReading._make(row)
     if not tap.enabled:
         raise DomainError(ErrorCode.TAP_DISABLED)
     if tap.keg_id is None:
@@ -172,13 +170,13 @@ def _get_price(tap: TapReading, timezone: str, now: datetime) -> int:
     return get_current_price(tap, happy_hours, timezone, now).price_per_100ml_minor
 
 
-async def _fetch_left_alcohol_ul(
-    connection: AsyncConnection, card: LockedCard, drink_limit: int, now: datetime
+def _fetch_left_alcohol_ul(
+    connection: Connection, card: LockedCard, drink_limit: int, now: datetime
 ) -> int:
     if card.owner_id is not None:
-        await connection.execute(statements.LOCK_OWNER, {"owner_id": str(card.owner_id)})
+        connection.execute(statements.LOCK_OWNER, {"owner_id": str(card.owner_id)})
     day_start = get_business_day_start(card, get_business_date(card, now))
-    result = await connection.execute(
+    result = connection.execute(
         statements.READ_DRINK_USAGE, {"locked_card_id": card.id, "day_start": day_start, "now": now}
     )
     return DrinkUsage(*result.one()).get_left_ul(drink_limit)

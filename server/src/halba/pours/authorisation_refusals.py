@@ -1,7 +1,6 @@
 """Explaining a refused authorisation to the station and to the token's user."""
 
-from sqlalchemy import select, update
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import Connection, select, update
 
 from halba.card_tokens.redemption import check_token_usable
 from halba.cards.credentials import Identifier, IdentifierKind
@@ -16,11 +15,11 @@ NO_VIRTUAL_CARD = Message(
 )
 
 
-async def explain_missing_card(connection: AsyncConnection, identifier: Identifier) -> DomainError:
+def explain_missing_card(connection: Connection, identifier: Identifier) -> DomainError:
     """Return the refusal for an identifier that matches no card at the station's venue."""
     if identifier.kind != IdentifierKind.TOKEN:
         return DomainError(ErrorCode.CARD_NOT_FOUND)
-    result = await connection.execute(
+    result = connection.execute(
         select(CardToken.used_at, CardToken.expires_at).where(
             CardToken.token_hash == identifier.token_hash
         )
@@ -32,14 +31,12 @@ async def explain_missing_card(connection: AsyncConnection, identifier: Identifi
     return DomainError(ErrorCode.CARD_NOT_FOUND, NO_VIRTUAL_CARD)
 
 
-async def record_token_refusal(
-    connection: AsyncConnection, identifier: Identifier, code: ErrorCode
-) -> None:
+def record_token_refusal(connection: Connection, identifier: Identifier, code: ErrorCode) -> None:
     """Commit `code` on a token that is still unused, so that its user's screen can show it."""
     if identifier.kind == IdentifierKind.TOKEN:
-        await connection.execute(
+        connection.execute(
             update(CardToken)
             .where(CardToken.token_hash == identifier.token_hash, CardToken.used_at.is_(None))
             .values(refusal_code=code, refused_at=get_current_time())
         )
-        await connection.commit()
+        connection.commit()

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import Connection, select
 
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
@@ -29,12 +28,12 @@ def build_response(authorisation: NewAuthorisation) -> AuthorisationResponse:
     )
 
 
-async def find_first_response(
-    connection: AsyncConnection, station_id: UUID, request: AuthorisationRequest
+def find_first_response(
+    connection: Connection, station_id: UUID, request: AuthorisationRequest
 ) -> AuthorisationResponse | None:
     """Return None for a new request id. Raise if it has ended or came with another body."""
     columns = PourAuthorisation.__table__.columns
-    result = await connection.execute(
+    result = connection.execute(
         select(
             build_is_open_authorisation(get_current_time()),
             *(columns[name] for name in NewAuthorisation._fields),

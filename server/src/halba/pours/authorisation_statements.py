@@ -1,4 +1,4 @@
-"""The statements of an authorisation, built once, and the rows that they return.
+"""The statements of an authorisation, built once, and their rows, with fields in column order.
 
 Locking and reading are separate statements, because the subqueries of a statement that waited for
 a lock do not see what the lock's holder committed.

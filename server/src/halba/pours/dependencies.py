@@ -1,29 +1,32 @@
-"""The key of a station request. Generator dependencies are avoided here for their CPU cost."""
+"""The key of a station request. It is one plain dependency, because each costs CPU time."""
 
 from collections.abc import Callable, Coroutine
 from typing import Annotated
 
 from fastapi import Depends, Request, Response
 from fastapi.exceptions import RequestValidationError
+from fastapi.openapi.models import HTTPBearer
 from fastapi.routing import APIRoute
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.hashing import hash_secret
 from halba.pours.station_access import INVALID_KEY, StationCaller, authenticate_station
 
-_station_key_scheme = HTTPBearer(scheme_name="StationKey", auto_error=False)
+
+class StationKeyScheme(SecurityBase):
+    scheme_name = "StationKey"
+    model = HTTPBearer()
+
+    async def __call__(self, request: Request) -> StationCaller:
+        scheme, key = get_authorization_scheme_param(request.headers.get("authorization"))
+        if scheme.lower() != "bearer":
+            raise DomainError(ErrorCode.UNAUTHENTICATED, INVALID_KEY)
+        return StationCaller(request.app.state.engine, hash_secret(key))
 
 
-async def _get_station_caller(
-    request: Request,
-    header: Annotated[HTTPAuthorizationCredentials | None, Depends(_station_key_scheme)],
-) -> StationCaller:
-    if header is None:
-        raise DomainError(ErrorCode.UNAUTHENTICATED, INVALID_KEY)
-    return StationCaller(request.app.state.engine, hash_secret(header.credentials))
-
-
+_get_station_caller = StationKeyScheme()
 CurrentStationCaller = Annotated[StationCaller, Depends(_get_station_caller)]
 
 
@@ -40,9 +43,8 @@ class StationRoute(APIRoute):
             try:
                 return await handle_request(request)
             except (DomainError, RequestValidationError):
-                caller = await _get_station_caller(request, await _station_key_scheme(request))
-                async with caller.open_call() as call:
-                    await authenticate_station(call)
+                caller = await _get_station_caller(request)
+                await caller.run(authenticate_station)
                 raise
 
         return handle_station_request

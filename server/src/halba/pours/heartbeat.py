@@ -3,10 +3,10 @@
 from datetime import datetime
 
 from sqlalchemy import and_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from halba.core.clock import get_current_time
-from halba.happy_hours.pricing import fetch_happy_hours, get_current_price
+from halba.happy_hours.pricing import get_current_price, select_happy_hours
 from halba.models.happy_hour import HappyHour
 from halba.models.keg import Keg, KegStatus
 from halba.models.product import Product
@@ -16,16 +16,14 @@ from halba.pours.station_access import StationCall, authenticate_station, check_
 from halba.pours.station_schemas import HeartbeatProduct, HeartbeatResponse, HeartbeatTap
 
 
-async def record_heartbeat(call: StationCall) -> HeartbeatResponse:
-    station_id = await authenticate_station(call)
-    async with AsyncSession(call.connection) as db:
-        result = await db.execute(
-            select(Station, Venue).join(Venue).where(Station.id == station_id)
-        )
+def record_heartbeat(call: StationCall) -> HeartbeatResponse:
+    station_id = authenticate_station(call)
+    with Session(call.connection) as db:
+        result = db.execute(select(Station, Venue).join(Venue).where(Station.id == station_id))
         station, venue = result.one()
         check_not_retired(station.retired_at)
-        happy_hours = await fetch_happy_hours(db, venue.id)
-        rows = await db.execute(
+        happy_hours = list(db.scalars(select_happy_hours(venue.id)))
+        rows = db.execute(
             select(Tap, Product)
             .select_from(Tap)
             .outerjoin(Keg, and_(Keg.tap_id == Tap.id, Keg.status != KegStatus.EMPTY))

@@ -26,30 +26,24 @@ DAY_COUNT_QUERY = Query(
 )
 
 router = APIRouter(tags=["pours"])
-station_router = APIRouter(prefix="/station", route_class=StationRoute)
+station_router = APIRouter(prefix="/station", tags=["pours"], route_class=StationRoute)
 
 
 @station_router.post("/authorise")
 async def authorise_pour(
     caller: CurrentStationCaller, body: AuthorisationRequest
 ) -> AuthorisationResponse:
-    async with caller.open_call() as call:
-        return await authorisation.authorise_pour(call, body)
+    return await caller.run(authorisation.authorise_pour, body)
 
 
 @station_router.post("/pours")
 async def report_pour(caller: CurrentStationCaller, body: PourReport) -> PourReportResponse:
-    async with caller.open_call() as call:
-        return await settlement.settle_pour(call, body)
+    return await caller.run(settlement.settle_pour, body)
 
 
 @station_router.post("/heartbeat")
 async def record_heartbeat(caller: CurrentStationCaller) -> HeartbeatResponse:
-    async with caller.open_call() as call:
-        return await heartbeat.record_heartbeat(call)
-
-
-router.include_router(station_router)
+    return await caller.run(heartbeat.record_heartbeat)
 
 
 @router.get("/venues/{venue_id}/pours")

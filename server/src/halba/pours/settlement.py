@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import Connection
 
 from halba.cards.ledger import LedgerEntry, get_complimentary_share
 from halba.core.business_day import get_business_date
@@ -19,19 +19,19 @@ from halba.pours.station_access import StationCall, mark_seen
 from halba.pours.station_schemas import PourReport, PourReportResponse
 
 
-async def settle_pour(call: StationCall, report: PourReport) -> PourReportResponse:
-    result = await call.connection.execute(
+def settle_pour(call: StationCall, report: PourReport) -> PourReportResponse:
+    result = call.connection.execute(
         statements.LOCK_AUTHORISATION,
         {"key_hash": call.key_hash, "reported_id": report.authorisation_id},
     )
-    row = result.mappings().first()
+    row = result.first()
     if row is None:
         raise DomainError(ErrorCode.NOT_FOUND)
-    authorisation = LockedAuthorisation(**row)
+    authorisation = LockedAuthorisation._make(row)
     now = get_current_time()
-    await mark_seen(call, authorisation.last_seen_at, now)
+    mark_seen(call, authorisation.last_seen_at, now)
     if authorisation.settled_at is not None:
-        return await _fetch_first_response(call.connection, report)
+        return _fetch_first_response(call.connection, report)
 
     charge = _get_report_charge(authorisation, report.volume_ml)
     # After an unlink or a return, the balance is the next holder's.
@@ -40,15 +40,15 @@ async def settle_pour(call: StationCall, report: PourReport) -> PourReportRespon
     )
     parameters = {"reported_id": authorisation.id, "new_balance_minor": balance_minor, "now": now}
     if report.volume_ml == 0:
-        await call.connection.execute(statements.MARK_SETTLED, parameters)
+        call.connection.execute(statements.MARK_SETTLED, parameters)
     else:
         poured_at = min(now, authorisation.expires_at)
         if authorisation.service_purpose == ServicePurpose.CLEANING:
-            await call.connection.execute(
+            call.connection.execute(
                 statements.MARK_TAP_CLEANED,
                 {"reported_id": authorisation.id, "poured_at": poured_at},
             )
-        await call.connection.execute(
+        call.connection.execute(
             statements.RECORD_POUR,
             parameters | _build_pour_parameters(authorisation, charge, poured_at),
         )
@@ -98,10 +98,8 @@ def _build_pour_parameters(
     }
 
 
-async def _fetch_first_response(
-    connection: AsyncConnection, report: PourReport
-) -> PourReportResponse:
-    result = await connection.execute(
+def _fetch_first_response(connection: Connection, report: PourReport) -> PourReportResponse:
+    result = connection.execute(
         statements.READ_FIRST_RESPONSE, {"reported_id": report.authorisation_id}
     )
     response = PourReportResponse.from_record(result.one())

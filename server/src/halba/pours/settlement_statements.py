@@ -1,4 +1,4 @@
-"""The statements of a pour report, built once, and the rows that they return."""
+"""The statements of a pour report, built once, and their rows, with fields in column order."""
 
 from datetime import datetime
 from typing import NamedTuple

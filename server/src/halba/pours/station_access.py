@@ -1,18 +1,22 @@
 """Identifying a station by its key, and recording that it was seen."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import DateTime, bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy import Connection, DateTime, bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.util import greenlet_spawn
 
 from halba.core.clock import get_current_time
 from halba.core.errors import DomainError, ErrorCode
 from halba.core.localization import Message
 from halba.models.station import Station
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
 
 # `last_seen_at` is written at most this often, so a station's taps do not contend for its row.
 LAST_SEEN_RESOLUTION = timedelta(seconds=5)
@@ -42,7 +46,7 @@ _MARK_SEEN = (
 class StationCall:
     """A request whose key is still unchecked. Its first statement joins on `IS_CALLING_STATION`."""
 
-    connection: AsyncConnection
+    connection: Connection
     key_hash: bytes
 
 
@@ -51,28 +55,38 @@ class StationCaller:
     engine: AsyncEngine
     key_hash: bytes
 
-    @asynccontextmanager
-    async def open_call(self) -> AsyncIterator[StationCall]:
-        """Commit unless the block raises. The block may end a transaction itself."""
-        async with self.engine.connect() as connection:
-            yield StationCall(connection, self.key_hash)
-            await connection.commit()
+    async def run(
+        self, operation: Callable[[StationCall, *Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        """Commit unless `operation` raises. It may end a transaction itself.
+
+        `operation` uses SQLAlchemy's synchronous interface, and still yields to the event loop
+        at each round trip. The asynchronous one would start a greenlet for each statement.
+        """
+
+        def run_in_transaction() -> Result:
+            with self.engine.sync_engine.connect() as connection:
+                result = operation(StationCall(connection, self.key_hash), *arguments)
+                connection.commit()
+                return result
+
+        return await greenlet_spawn(run_in_transaction)
 
 
-async def authenticate_station(call: StationCall) -> UUID:
+def authenticate_station(call: StationCall) -> UUID:
     """Return the station's id and mark it as seen, or raise `unauthenticated`."""
-    result = await call.connection.execute(_SELECT_STATION, {"key_hash": call.key_hash})
+    result = call.connection.execute(_SELECT_STATION, {"key_hash": call.key_hash})
     row = result.one_or_none()
     if row is None:
         raise DomainError(ErrorCode.UNAUTHENTICATED, INVALID_KEY)
     station_id, last_seen_at = row
-    await mark_seen(call, last_seen_at, get_current_time())
+    mark_seen(call, last_seen_at, get_current_time())
     return station_id
 
 
-async def mark_seen(call: StationCall, last_seen_at: datetime | None, now: datetime) -> None:
+def mark_seen(call: StationCall, last_seen_at: datetime | None, now: datetime) -> None:
     if last_seen_at is None or now - last_seen_at >= LAST_SEEN_RESOLUTION:
-        await call.connection.execute(_MARK_SEEN, {"key_hash": call.key_hash, "now": now})
+        call.connection.execute(_MARK_SEEN, {"key_hash": call.key_hash, "now": now})
 
 
 def check_not_retired(retired_at: datetime | None) -> None:

@@ -68,6 +68,31 @@ async def test_search_matches_name_or_email_as_typed(bar, factory, query):
     assert await list_names(bar, kind="users", query=query) == ["Ștefan D."]
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_names"),
+    [
+        ("m", ["Ana-Maria Dinu", "Mihai Rusu"]),
+        ("di", ["Ana-Maria Dinu"]),
+        ("rusu m", ["Mihai Rusu"]),
+        ("us", []),
+    ],
+)
+async def test_one_or_two_letters_match_the_start_of_a_word(bar, factory, query, expected_names):
+    for index, name in enumerate(["Mihai Rusu", "Toma Albu", "Ana-Maria Dinu"]):
+        user = await factory.create_user(display_name=name, email=f"guest{index}@example.com")
+        await factory.create_card(bar.venue, user)
+    await factory.update(bar.customer, display_name="Vlad", email="vlad@example.com")
+
+    assert await list_names(bar, kind="users", query=query) == expected_names
+
+
+async def test_search_for_a_symbol_finds_only_the_venues_customers(bar, factory):
+    for venue, name in [(bar.venue, "100% Bere"), (await factory.create_venue(), "50% Bere")]:
+        await factory.create_card(venue, await factory.create_user(display_name=name))
+
+    assert await list_names(bar, kind="users", query="%") == ["100% Bere"]
+
+
 @pytest.mark.parametrize("query", ["%", "_"])
 async def test_search_wildcards_are_literal(bar, query):
     assert await list_names(bar, kind="users", query=query) == []

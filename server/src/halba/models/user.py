@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from halba.core.localization import Language
@@ -23,16 +23,19 @@ class User(Entity):
         # Finds a part of a name or an address. The operator class comes from `pg_trgm`.
         Index(
             "ix_users_search",
-            "name_search_key",
-            "email",
+            "search_text",
             postgresql_using="gin",
-            postgresql_ops={"name_search_key": "gin_trgm_ops", "email": "gin_trgm_ops"},
+            postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
     )
 
     email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str] = mapped_column(default="")
     name_search_key: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = mapped_column(
+        Computed("' ' || name_search_key || ' ' || coalesce(email, '')", persisted=True),
+        deferred=True,
+    )
     name_prompt_pending: Mapped[bool] = mapped_column(default=True)
     locale: Mapped[Language] = mapped_column(default=Language.ENGLISH)
     created_at: Mapped[CreationTime]

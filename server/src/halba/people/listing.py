@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select, union_all
+from sqlalchemy import ColumnElement, and_, exists, select, union, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.accounts.search import build_matches_user
@@ -30,14 +30,8 @@ async def list_people(
     )
     sort_keys: list[SortKey] = [User.name_search_key, User.id]
     if not is_staff_list:
-        # Unlike UNION, this lets PostgreSQL merge two index scans and stop at the page's end.
-        records = union_all(
-            select(Card.owner_id.label("user_id"), Card.venue_id),
-            select(AgeVerification.user_id, AgeVerification.venue_id),
-        ).subquery()
-        has_record = exists().where(records.c.venue_id == venue_id, records.c.user_id == User.id)
         # A deleted account can lose its address to a new one before it is erased.
-        statement = statement.where(has_record, User.email.is_not(None))
+        statement = statement.where(_build_is_customer(venue_id, query), User.email.is_not(None))
         sort_keys = [User.id]
     if query:
         statement = statement.where(build_matches_user(query))
@@ -52,6 +46,23 @@ async def list_people(
     )
     await _attach_cards_and_verifications(db, venue_id, people.items)
     return people
+
+
+def _build_is_customer(venue_id: UUID, query: str) -> ColumnElement[bool]:
+    if query and not any(map(str.isalnum, query)):
+        # No index finds symbols. With UNION ALL, PostgreSQL would fetch each customer singly.
+        return User.id.in_(
+            union(
+                select(Card.owner_id).where(Card.venue_id == venue_id),
+                select(AgeVerification.user_id).where(AgeVerification.venue_id == venue_id),
+            )
+        )
+    # Unlike UNION, this lets PostgreSQL merge two index scans and stop at the page's end.
+    records = union_all(
+        select(Card.owner_id.label("user_id"), Card.venue_id),
+        select(AgeVerification.user_id, AgeVerification.venue_id),
+    ).subquery()
+    return exists().where(records.c.venue_id == venue_id, records.c.user_id == User.id)
 
 
 def _build_person(user: User, membership_id: UUID | None, role: Role | None) -> PersonResponse:

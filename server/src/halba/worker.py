@@ -17,6 +17,7 @@ from halba.core.logging import log_exception
 from halba.core.settings import Settings
 from halba.people import tasks as people_tasks
 from halba.rate_limits import tasks as rate_limit_tasks
+from halba.reports import tasks as report_tasks
 from halba.sessions import tasks as session_tasks
 
 
@@ -34,6 +35,7 @@ JOBS = [
     *card_token_tasks.JOBS,
     *people_tasks.JOBS,
     *rate_limit_tasks.JOBS,
+    *report_tasks.JOBS,
     *session_tasks.JOBS,
     Job(purge_broker_messages, timedelta(minutes=10)),
 ]

@@ -1,8 +1,10 @@
 import pytest
+from sqlalchemy import update
 
 from halba.core.clock import get_current_time
 from halba.models.card import Card
 from halba.models.keg import Keg
+from halba.models.ledger import LedgerSubtotal
 from halba.models.pour import Pour
 from halba.models.pour_session import PourSession
 
@@ -41,6 +43,17 @@ async def test_corrupted_row_fails_and_is_named(
 
     assert result.exit_code == 1
     assert expected_line.format(id=record.id) in result.stderr.splitlines()
+
+
+async def test_corrupted_subtotal_fails_and_is_named(run_command, bar, factory):
+    async with factory.open_session.begin() as db:
+        await db.execute(update(LedgerSubtotal).values(amount_minor=7))
+
+    result = await run_command("check-ledger")
+
+    assert (
+        f"load subtotal of venue {bar.venue.id} on 2027-01-08 is 7, expected 5000" in result.stderr
+    )
 
 
 async def test_void_without_a_ledger_row_fails(run_command, bar, factory):

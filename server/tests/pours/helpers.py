@@ -8,8 +8,8 @@ from halba.models.ledger import TransactionType
 from halba.models.membership import Membership
 
 
-async def post_to_card(factory, card, amount_minor, complimentary_minor=0):
-    entry = LedgerEntry(
+def build_adjustment(card, amount_minor, complimentary_minor=0):
+    return LedgerEntry(
         card_id=card.id,
         type=TransactionType.ADJUST,
         amount_minor=amount_minor,
@@ -17,6 +17,10 @@ async def post_to_card(factory, card, amount_minor, complimentary_minor=0):
         business_date=date(2027, 1, 8),
         at=get_current_time(),
     )
+
+
+async def post_to_card(factory, card, amount_minor, complimentary_minor=0):
+    entry = build_adjustment(card, amount_minor, complimentary_minor)
     async with factory.open_session.begin() as db:
         await post_entry(db, await db.get(Card, card.id), entry)
 

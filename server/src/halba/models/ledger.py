@@ -39,7 +39,7 @@ class CardTransaction(VenueEntity):
         ),
         CheckConstraint("(type IN ('pour', 'void')) = (pour_id IS NOT NULL)", "pour_id"),
         Index(None, "card_id", "card_generation", "at", "id"),
-        # Reports sum from these two alone, because a venue's rows lie scattered in the table.
+        # These two include columns, because a venue's rows lie scattered in the table.
         Index(None, "venue_id", "business_date", "id", postgresql_include=["type", "amount_minor"]),
         Index(
             "ix_card_transactions_staff",
@@ -47,6 +47,12 @@ class CardTransaction(VenueEntity):
             "business_date",
             postgresql_include=["type", "by_user_id", "payment_method", "amount_minor"],
             postgresql_where=text("type <> 'pour'"),
+        ),
+        Index(
+            "ix_card_transactions_void",
+            "venue_id",
+            "business_date",
+            postgresql_where=text("type = 'void'"),
         ),
         Index(None, "pour_id", "type", unique=True),
         Index(None, "by_user_id", postgresql_where=text("by_user_id IS NOT NULL")),
@@ -65,6 +71,19 @@ class CardTransaction(VenueEntity):
     counterpart_card_id: Mapped[UUID | None] = mapped_column(ForeignKey("cards.id"))
     business_date: Mapped[date]
     at: Mapped[datetime]
+
+
+class LedgerSubtotal(Base):
+    """A sum of ledger rows. A trigger adds each new row, in the row's own transaction."""
+
+    __tablename__ = "ledger_subtotals"
+
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"), primary_key=True)
+    business_date: Mapped[date] = mapped_column(primary_key=True)
+    type: Mapped[TransactionType] = mapped_column(primary_key=True)
+    # Each database connection adds to its own rows, so no posting waits for another's lock.
+    backend_pid: Mapped[int] = mapped_column(primary_key=True)
+    amount_minor: Mapped[int] = mapped_column(BigInteger)
 
 
 class IdempotencyKey(Base):

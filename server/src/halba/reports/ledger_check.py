@@ -1,15 +1,16 @@
 """Compares each stored total with the records that it summarises."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, select
+from sqlalchemy import ColumnElement, Select, case, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from halba.kegs.usage import build_unclamped_level
 from halba.models.card import Card
 from halba.models.keg import Keg
-from halba.models.ledger import CardTransaction
+from halba.models.ledger import CardTransaction, LedgerSubtotal, TransactionType
 from halba.models.pour import Pour
 from halba.models.pour_session import PourSession
 
@@ -27,7 +28,36 @@ async def find_discrepancies(db: AsyncSession) -> list[str]:
             f"{label} of {record_id} is {stored_value}, expected {expected_value}"
             for record_id, stored_value, expected_value in rows
         ]
-    return discrepancies
+    return discrepancies + await _find_subtotal_discrepancies(db)
+
+
+async def _find_subtotal_discrepancies(db: AsyncSession) -> list[str]:
+    amounts = union_all(
+        _select_amounts(LedgerSubtotal, stored=LedgerSubtotal.amount_minor, expected=literal(0)),
+        _select_amounts(CardTransaction, stored=literal(0), expected=CardTransaction.amount_minor),
+    ).subquery()
+    keys = amounts.c.venue_id, amounts.c.business_date, amounts.c.type
+    stored, expected = func.sum(amounts.c.stored), func.sum(amounts.c.expected)
+    rows = await db.execute(
+        select(*keys, stored, expected).group_by(*keys).having(stored != expected)
+    )
+    return [
+        f"{transaction_type} subtotal of venue {venue_id} on {business_date} "
+        f"is {stored_value}, expected {expected_value}"
+        for venue_id, business_date, transaction_type, stored_value, expected_value in rows
+    ]
+
+
+def _select_amounts(
+    model: type[LedgerSubtotal | CardTransaction], *, stored: Amount, expected: Amount
+) -> Select[UUID, date, TransactionType, int, int]:
+    return select(
+        model.venue_id,
+        model.business_date,
+        model.type,
+        stored.label("stored"),
+        expected.label("expected"),
+    )
 
 
 def _build_comparisons() -> dict[str, Comparison]:

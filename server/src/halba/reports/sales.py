@@ -1,12 +1,11 @@
 """What was sold, by product and by day. A void counts against the day of the void."""
 
-from collections import Counter, defaultdict
 from collections.abc import Sequence
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import BigInteger, func, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.models.ledger import CardTransaction, TransactionType
@@ -18,15 +17,16 @@ from halba.reports.schemas import DayTotals, ProductTotals
 
 
 class SalesRow(NamedTuple):
-    business_date: date
-    product_id: UUID
+    """The totals of either a day or a product. The other key is None."""
+
+    business_date: date | None
+    product_id: UUID | None
     pour_count: int
     volume_ml: int
     revenue_minor: int
 
 
 async def fetch_sales_rows(db: AsyncSession, period: Period) -> list[SalesRow]:
-    """Return the pours of each day and product, and the voids as rows with negative values."""
     totals = [func.count(), func.sum(Pour.volume_ml), func.sum(Pour.cost_minor)]
     pours = (
         select(Pour.business_date, Pour.product_id, *totals)
@@ -45,35 +45,30 @@ async def fetch_sales_rows(db: AsyncSession, period: Period) -> list[SalesRow]:
         .where(period.build_contains_transaction(), CardTransaction.type == TransactionType.VOID)
         .group_by(CardTransaction.business_date, Pour.product_id)
     )
-    return [
-        SalesRow._make(row) for statement in (pours, voids) for row in await db.execute(statement)
-    ]
+    business_date, product_id, *amounts = union_all(pours, voids).subquery().columns
+    rows = await db.execute(
+        select(
+            business_date, product_id, *(func.sum(amount).cast(BigInteger) for amount in amounts)
+        ).group_by(func.grouping_sets(business_date, product_id))
+    )
+    return [SalesRow._make(row) for row in rows]
 
 
-async def group_by_product(db: AsyncSession, rows: Sequence[SalesRow]) -> list[ProductTotals]:
-    rows_by_product_id = defaultdict(list)
-    for row in rows:
-        rows_by_product_id[row.product_id].append(row)
+async def list_product_totals(db: AsyncSession, rows: Sequence[SalesRow]) -> list[ProductTotals]:
+    rows_by_product_id = {row.product_id: row for row in rows if row.product_id}
     products = await db.scalars(select(Product).where(Product.id.in_(rows_by_product_id)))
     totals = [
-        ProductTotals(
-            product=ProductSummary.from_record(product),
-            pour_count=sum(row.pour_count for row in rows_by_product_id[product.id]),
-            volume_ml=sum(row.volume_ml for row in rows_by_product_id[product.id]),
-            revenue_minor=sum(row.revenue_minor for row in rows_by_product_id[product.id]),
+        ProductTotals.from_record(
+            rows_by_product_id[product.id], product=ProductSummary.from_record(product)
         )
         for product in products
     ]
     return sorted(totals, key=lambda total: (-total.revenue_minor, total.product.name))
 
 
-def group_by_day(rows: Sequence[SalesRow], period: Period) -> list[DayTotals]:
-    volumes_ml: Counter[date] = Counter()
-    revenues_minor: Counter[date] = Counter()
-    for row in rows:
-        volumes_ml[row.business_date] += row.volume_ml
-        revenues_minor[row.business_date] += row.revenue_minor
+def list_day_totals(rows: Sequence[SalesRow], period: Period) -> list[DayTotals]:
+    rows_by_date = {row.business_date: row for row in rows if row.business_date}
     return [
-        DayTotals(business_date=day, volume_ml=volumes_ml[day], revenue_minor=revenues_minor[day])
+        DayTotals.from_record(rows_by_date.get(day) or SalesRow(day, None, 0, 0, 0))
         for day in period.list_dates()
     ]

@@ -15,7 +15,7 @@ async def build_summary(db: AsyncSession, venue: Venue, period: Period) -> Repor
     closing_liability_minor = await ledger_totals.get_closing_liability(db, period)
     till_rows = await till.fetch_till_rows(db, period)
     sales_rows = await sales.fetch_sales_rows(db, period)
-    by_product = await sales.group_by_product(db, sales_rows)
+    by_product = await sales.list_product_totals(db, sales_rows)
     return ReportSummary(
         first_date=period.first_date,
         last_date=period.last_date,
@@ -32,7 +32,7 @@ async def build_summary(db: AsyncSession, venue: Venue, period: Period) -> Repor
         by_payment_method=till.group_by_payment_method(till_rows),
         by_operator=till.group_by_operator(till_rows),
         by_product=by_product,
-        by_day=sales.group_by_day(sales_rows, period),
+        by_day=sales.list_day_totals(sales_rows, period),
     )
 
 

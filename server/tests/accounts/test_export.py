@@ -1,5 +1,8 @@
 import pytest
 
+from halba.accounts import export_document
+from halba.accounts.schemas import AccountExport
+
 
 async def fetch_export(client):
     return (await client.get("/me/export")).raise_for_status().json()
@@ -20,6 +23,24 @@ async def test_export_holds_the_customers_records(bar, adjust_card):
     ]
     assert [check["birthYear"] for check in export["ageVerifications"]] == [1990]
     assert len(export["signIns"]) == 1
+
+
+async def test_export_has_the_fields_of_its_schema(bar):
+    export = await fetch_export(bar.customer_client)
+
+    assert export == AccountExport.model_validate(export).model_dump(mode="json", by_alias=True)
+
+
+@pytest.mark.parametrize("pour_count", [4, 5])
+async def test_section_of_several_batches_holds_each_record_once(bar, monkeypatch, pour_count):
+    monkeypatch.setattr(export_document, "BATCH_SIZE", 2)
+    volumes_ml = list(range(10, 10 + pour_count))
+    for volume_ml in volumes_ml:
+        await bar.pour(volume_ml)
+
+    export = await fetch_export(bar.customer_client)
+
+    assert [pour["volumeMl"] for pour in export["pours"]] == volumes_ml
 
 
 async def test_export_holds_no_card_number_and_no_staff_identity(bar, adjust_card):

@@ -1,9 +1,15 @@
-from fastapi import APIRouter
+from functools import partial
 
-from halba.accounts import deletion, export, service
+from fastapi import APIRouter
+from fastapi.responses import StreamingResponse
+
+from halba.accounts import deletion, service
+from halba.accounts.export_document import write_export
 from halba.accounts.schemas import AccountDeletion, AccountExport, Profile, ProfileUpdate
 from halba.auth.dependencies import CurrentUser
-from halba.core.http.dependencies import Database
+from halba.core.http.dependencies import Database, ResponseFile
+
+CHUNK_BYTES = 256 * 1024
 
 router = APIRouter(tags=["accounts"])
 
@@ -18,9 +24,13 @@ async def update_profile(db: Database, user: CurrentUser, body: ProfileUpdate) -
     return await service.update_profile(db, user, body)
 
 
-@router.get("/me/export")
-async def export_account(db: Database, user: CurrentUser) -> AccountExport:
-    return await export.export_account(db, user)
+@router.get("/me/export", response_model=AccountExport)
+async def export_account(db: Database, user: CurrentUser, file: ResponseFile) -> StreamingResponse:
+    # Through a file, so that a slow download holds no database connection.
+    await write_export(db, user, file)
+    file.seek(0)
+    chunks = iter(partial(file.read, CHUNK_BYTES), b"")
+    return StreamingResponse(chunks, media_type="application/json")
 
 
 @router.post("/me/deletion")

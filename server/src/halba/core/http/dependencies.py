@@ -1,7 +1,8 @@
 """Request-scoped values that routes of every feature use."""
 
 from collections.abc import AsyncIterator
-from typing import Annotated
+from tempfile import TemporaryFile
+from typing import IO, Annotated
 
 from fastapi import Depends, Query, Request
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,6 +20,11 @@ async def _open_session(request: Request) -> AsyncIterator[AsyncSession]:
     async with request.app.state.session_factory() as db:
         yield db
         await db.commit()
+
+
+async def _open_response_file() -> AsyncIterator[IO[bytes]]:
+    with TemporaryFile() as file:
+        yield file
 
 
 async def _get_settings(request: Request) -> Settings:
@@ -39,6 +45,8 @@ async def _get_page_request(
 
 # With the default scope, FastAPI would commit after the response has been sent.
 Database = Annotated[AsyncSession, Depends(_open_session, scope="function")]
+# A file without a name, which exists until the response has been sent.
+ResponseFile = Annotated[IO[bytes], Depends(_open_response_file)]
 AppSettings = Annotated[Settings, Depends(_get_settings)]
 RequestLanguage = Annotated[Language, Depends(_get_language)]
 Paging = Annotated[PageRequest, Depends(_get_page_request)]

@@ -1,16 +1,11 @@
-"""A copy of everything that is stored about a user, without secrets or other people's data."""
+"""Everything that is stored about a user, without secrets or other people's data."""
 
 from typing import Any
 
 from sqlalchemy import Select, select
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from halba.accounts.card_records import build_is_transaction_of, build_is_verification_of
-from halba.accounts.schemas import AccountExport, ExportRecords
-from halba.accounts.service import get_profile
-from halba.core.clock import get_current_time
-from halba.core.schemas import convert_to_camel_case
 from halba.models.age_verification import AgeVerification
 from halba.models.audit import AuditEntry
 from halba.models.auth import AuthSession
@@ -28,14 +23,9 @@ from halba.models.venue import Venue
 Statement = Select[*tuple[Any, ...]]
 
 
-async def export_account(db: AsyncSession, user: User) -> AccountExport:
-    statements = (
-        _select_sign_ins(user) | _select_customer_records(user) | _select_staff_records(user)
-    )
-    sections = {name: await _fetch_records(db, statement) for name, statement in statements.items()}
-    return AccountExport(
-        exported_at=get_current_time(), profile=await get_profile(db, user), **sections
-    )
+def select_sections(user: User) -> dict[str, Statement]:
+    """Return the statement of each list in `AccountExport`, by field name."""
+    return _select_sign_ins(user) | _select_customer_records(user) | _select_staff_records(user)
 
 
 def _select_sign_ins(user: User) -> dict[str, Statement]:
@@ -154,9 +144,3 @@ def _select_with_venue(model: type[VenueEntity], *columns: InstrumentedAttribute
         .join_from(model, Venue)
         .order_by(model.id)
     )
-
-
-async def _fetch_records(db: AsyncSession, statement: Statement) -> ExportRecords:
-    result = await db.execute(statement)
-    field_names = list(map(convert_to_camel_case, result.keys()))
-    return [dict(zip(field_names, row, strict=True)) for row in result]

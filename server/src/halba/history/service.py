@@ -14,6 +14,7 @@ from halba.models.user import User
 from halba.models.venue import Venue
 from halba.pours.listing import POUR_SORT_KEYS, build_pour_response, select_pours
 from halba.sessions.listing import SESSION_SORT_KEYS, build_session_response, select_sessions
+from halba.sessions.service import list_session_pours
 from halba.venues.summary import VenueSummary
 
 POURS = HistorySource(Pour, Pour.at, Pour.volume_ml, Pour.cost_minor, Pour.voided_at.is_(None))
@@ -64,13 +65,7 @@ async def get_session(
     row = result.one_or_none()
     if row is None:
         raise DomainError(ErrorCode.NOT_FOUND)
-    pours = await fetch_page(
-        db,
-        select_pours().where(Pour.session_id == session_id),
-        page,
-        sort_keys=POUR_SORT_KEYS,
-        build_item=build_pour_response,
-    )
+    pours = await list_session_pours(db, session_id, page)
     return HistorySessionPage.from_record(pours, session=build_session_response(*row))
 
 

@@ -55,7 +55,21 @@ class Pour(PourTerms):
     __tablename__ = "pours"
     __table_args__ = (
         CheckConstraint("volume_ml >= 0 AND unbilled_ml >= 0 AND cost_minor >= 0", "amounts"),
-        Index(None, "venue_id", "at", "id"),
+        # Reports sum from the included columns, because a venue's rows lie scattered in the table.
+        Index(
+            None,
+            "venue_id",
+            "at",
+            "id",
+            postgresql_include=[
+                "business_date",
+                "product_id",
+                "volume_ml",
+                "cost_minor",
+                "service_purpose",
+                "voided_at",
+            ],
+        ),
         Index(None, "holder_id", "at", "id"),
         Index(
             None,

@@ -42,9 +42,3 @@ def upgrade() -> None:
         """
     )
     op.execute(ADD_TO_SUBTOTALS.format(source="card_transactions"))
-    op.create_index(
-        "ix_card_transactions_void",
-        "card_transactions",
-        ["venue_id", "business_date"],
-        postgresql_where=sa.text("type = 'void'"),
-    )

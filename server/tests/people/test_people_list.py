@@ -5,6 +5,7 @@ import pytest
 from halba.accounts.users import get_or_create_user
 from halba.core.clock import get_current_time
 from halba.core.localization import Language
+from halba.people import listing
 
 
 async def get_page(bar, **params):
@@ -86,8 +87,12 @@ async def test_one_or_two_letters_match_the_start_of_a_word(bar, factory, query,
     assert await list_names(bar, kind="users", query=query) == expected_names
 
 
-async def test_search_for_a_symbol_finds_only_the_venues_customers(bar, factory):
-    for venue, name in [(bar.venue, "100% Bere"), (await factory.create_venue(), "50% Bere")]:
+@pytest.mark.parametrize("rare_match_count", [1, 1000], ids=["common", "rare"])
+async def test_search_for_a_symbol_finds_only_the_venues_customers(
+    bar, factory, monkeypatch, rare_match_count
+):
+    monkeypatch.setattr(listing, "RARE_MATCH_COUNT", rare_match_count)
+    for venue, name in [(await factory.create_venue(), "50% Bere"), (bar.venue, "100% Bere")]:
         await factory.create_card(venue, await factory.create_user(display_name=name))
 
     assert await list_names(bar, kind="users", query="%") == ["100% Bere"]

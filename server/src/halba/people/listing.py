@@ -3,11 +3,12 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select, union, union_all
+from sqlalchemy import ColumnElement, and_, exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from halba.accounts.search import build_matches_user
 from halba.age_verifications.current import get_verifications_by_user_id
+from halba.core.database import force_custom_plans
 from halba.core.pagination import Page, PageRequest, SortKey, fetch_page
 from halba.models.age_verification import AgeVerification
 from halba.models.card import Card
@@ -15,6 +16,8 @@ from halba.models.membership import Membership, Role
 from halba.models.user import User
 from halba.people.schemas import PeopleKind, PersonCard, PersonResponse
 from halba.venues.access import Staff
+
+RARE_MATCH_COUNT = 1000
 
 
 async def list_people(
@@ -31,10 +34,10 @@ async def list_people(
     sort_keys: list[SortKey] = [User.name_search_key, User.id]
     if not is_staff_list:
         # A deleted account can lose its address to a new one before it is erased.
-        statement = statement.where(_build_is_customer(venue_id, query), User.email.is_not(None))
+        statement = statement.where(_build_is_customer(venue_id), User.email.is_not(None))
         sort_keys = [User.id]
     if query:
-        statement = statement.where(build_matches_user(query))
+        statement = statement.where(await _resolve_search(db, query))
 
     people = await fetch_page(
         db,
@@ -48,21 +51,23 @@ async def list_people(
     return people
 
 
-def _build_is_customer(venue_id: UUID, query: str) -> ColumnElement[bool]:
-    if query and not any(map(str.isalnum, query)):
-        # No index finds symbols. With UNION ALL, PostgreSQL would fetch each customer singly.
-        return User.id.in_(
-            union(
-                select(Card.owner_id).where(Card.venue_id == venue_id),
-                select(AgeVerification.user_id).where(AgeVerification.venue_id == venue_id),
-            )
-        )
+def _build_is_customer(venue_id: UUID) -> ColumnElement[bool]:
     # Unlike UNION, this lets PostgreSQL merge two index scans and stop at the page's end.
     records = union_all(
         select(Card.owner_id.label("user_id"), Card.venue_id),
         select(AgeVerification.user_id, AgeVerification.venue_id),
     ).subquery()
     return exists().where(records.c.venue_id == venue_id, records.c.user_id == User.id)
+
+
+async def _resolve_search(db: AsyncSession, query: str) -> ColumnElement[bool]:
+    """Look rare symbols up first. No index finds them, so the list would test each customer."""
+    matches = build_matches_user(query)
+    if any(map(str.isalnum, query)):
+        return matches
+    await force_custom_plans(db)
+    user_ids = (await db.scalars(select(User.id).where(matches).limit(RARE_MATCH_COUNT))).all()
+    return User.id.in_(user_ids) if len(user_ids) < RARE_MATCH_COUNT else matches
 
 
 def _build_person(user: User, membership_id: UUID | None, role: Role | None) -> PersonResponse:

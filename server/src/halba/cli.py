@@ -112,7 +112,7 @@ def close_venue(venue_id: UUID) -> None:
 
 @cli.command()
 def check_ledger() -> None:
-    """Fail if a balance, session total or keg level disagrees with its records."""
+    """Fail if a balance, session total, keg level or subtotal disagrees with its records."""
     discrepancies = _run_in_transaction(find_discrepancies)
     if discrepancies:
         _exit_with_error("\n".join(discrepancies))
